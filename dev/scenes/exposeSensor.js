@@ -1,6 +1,9 @@
 import { hashIntegers } from './random';
 import { createLensletFinder } from './sensor';
 
+// Reading a global is slow in Jest's sandbox, and these run for every pixel.
+const { floor, max, min, sqrt } = Math;
+
 const CHANNEL_INDEX = { r: 0, gr: 1, gb: 1, b: 2 };
 
 function invertMatrix([a, b, c, d, e, f, g, h, i]) {
@@ -24,7 +27,7 @@ function getSiteResponses({ bayerTile, colorMatrix, wbGains }) {
 
 /** Interpolates `vignetting`, which holds the transmission at each whole radius in pixels. */
 function getTransmission(vignetting, radiusPixels) {
-  const index = Math.floor(radiusPixels);
+  const index = floor(radiusPixels);
   if (index >= vignetting.length - 1) return vignetting[vignetting.length - 1];
   return vignetting[index] + (vignetting[index + 1] - vignetting[index]) * (radiusPixels - index);
 }
@@ -43,7 +46,7 @@ export function exposeSensor(sensor, sampleRadiance, { noiseLevel = 0, noiseSeed
   const findLensletCenter = createLensletFinder(sensor);
   const siteResponses = getSiteResponses(sensor);
   // A uniform distribution of this width has the standard deviation noiseLevel.
-  const noiseWidth = noiseLevel * Math.sqrt(12);
+  const noiseWidth = noiseLevel * sqrt(12);
   const values = new Uint16Array(width * height);
   const center = new Float64Array(2);
 
@@ -55,10 +58,10 @@ export function exposeSensor(sensor, sampleRadiance, { noiseLevel = 0, noiseSeed
       const color = sampleRadiance(center[0], center[1], u, v);
       const response = siteResponses[(y & 1) * 2 + (x & 1)];
       const signal = response[0] * color[0] + response[1] * color[1] + response[2] * color[2];
-      const level = Math.max(0, signal) * getTransmission(vignetting, Math.sqrt(u * u + v * v));
-      const noise = (hashIntegers(x, y, noiseSeed) - 0.5) * noiseWidth * Math.sqrt(level);
+      const level = max(0, signal) * getTransmission(vignetting, sqrt(u * u + v * v));
+      const noise = (hashIntegers(x, y, noiseSeed) - 0.5) * noiseWidth * sqrt(level);
       const value = blackLevel + (level + noise) * (whiteLevel - blackLevel);
-      values[y * width + x] = Math.min(whiteLevel, Math.max(0, value + 0.5));
+      values[y * width + x] = min(whiteLevel, max(0, value + 0.5));
     }
   }
 

@@ -1,8 +1,10 @@
+const { imul } = Math;
+
 /** Hashes three integers to a number in [0, 1). */
 export function hashIntegers(x, y, z) {
-  let hash = Math.imul(x, 0x27d4eb2f) ^ Math.imul(y, 0x165667b1) ^ Math.imul(z, 0x2545f491);
-  hash = Math.imul(hash ^ (hash >>> 15), 0x2c1b3c6d);
-  hash = Math.imul(hash ^ (hash >>> 13), 0x297a2d39);
+  let hash = imul(x, 0x27d4eb2f) ^ imul(y, 0x165667b1) ^ imul(z, 0x2545f491);
+  hash = imul(hash ^ (hash >>> 15), 0x2c1b3c6d);
+  hash = imul(hash ^ (hash >>> 13), 0x297a2d39);
   return ((hash ^ (hash >>> 16)) & 0x3fffffff) / 0x40000000;
 }
 

@@ -1,3 +1,5 @@
+const { floor } = Math;
+
 const PIXEL_PITCH_METRES = 1.4e-6;
 const ROW_SPACING = Math.sqrt(3) / 2;
 
@@ -71,10 +73,10 @@ export function createLensletFinder({ width, height, grid, pitchPixels }) {
   return function findLensletCenter(x, y, center) {
     const along = (x - originX) * cosine + (y - originY) * sine;
     const across = (y - originY) * cosine - (x - originX) * sine;
-    const evenAlong = Math.floor(along / cellWidth + 0.5) * cellWidth;
-    const evenAcross = Math.floor(across / cellHeight + 0.5) * cellHeight;
-    const oddAlong = (Math.floor(along / cellWidth) + 0.5) * cellWidth;
-    const oddAcross = (Math.floor(across / cellHeight) + 0.5) * cellHeight;
+    const evenAlong = floor(along / cellWidth + 0.5) * cellWidth;
+    const evenAcross = floor(across / cellHeight + 0.5) * cellHeight;
+    const oddAlong = (floor(along / cellWidth) + 0.5) * cellWidth;
+    const oddAcross = (floor(across / cellHeight) + 0.5) * cellHeight;
     const isEvenRow =
       (along - evenAlong) * (along - evenAlong) + (across - evenAcross) * (across - evenAcross) <=
       (along - oddAlong) * (along - oddAlong) + (across - oddAcross) * (across - oddAcross);
