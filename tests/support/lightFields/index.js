@@ -1,0 +1,2 @@
+export * from './generateLightField';
+export * from './patterns';
