@@ -1,0 +1,47 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+import { chromium } from 'playwright-core';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
+const MESA_VENDOR_FILE = '/usr/share/glvnd/egl_vendor.d/50_mesa.json';
+
+const MESA_FLAGS = [
+  '--use-gl=angle',
+  '--use-angle=gl-egl',
+  '--ignore-gpu-blocklist',
+  '--enable-gpu',
+];
+const SWIFTSHADER_FLAGS = ['--use-angle=swiftshader', '--enable-unsafe-swiftshader'];
+const COMMON_FLAGS = [
+  // A software rasteriser on a busy machine can exceed the watchdog's timeout.
+  '--disable-gpu-watchdog',
+  '--disable-background-networking',
+  '--disable-component-update',
+  '--disable-sync',
+  '--disable-quic',
+];
+
+function findExecutable() {
+  const explicitPath = process.env.CHROMIUM_PATH;
+  const listCandidates = (directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name));
+  const candidates = explicitPath
+    ? [explicitPath]
+    : process.env.PATH.split(path.delimiter).flatMap(listCandidates);
+  const executablePath = candidates.find((candidate) => existsSync(candidate));
+  if (!executablePath) {
+    throw new Error(
+      `Chromium was not found: install it, or set CHROMIUM_PATH (now ${explicitPath ?? 'unset'}) to its executable`,
+    );
+  }
+  return executablePath;
+}
+
+/** Starts headless Chromium on Mesa llvmpipe, or on the slower SwiftShader where Mesa is absent. */
+export function launchChromium() {
+  return chromium.launch({
+    executablePath: findExecutable(),
+    args: [...(existsSync(MESA_VENDOR_FILE) ? MESA_FLAGS : SWIFTSHADER_FLAGS), ...COMMON_FLAGS],
+    env: { ...process.env, EGL_PLATFORM: 'surfaceless', LIBGL_ALWAYS_SOFTWARE: '1' },
+  });
+}
