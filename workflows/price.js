@@ -1,0 +1,16 @@
+import { getSetting, setSetting } from '../database/settings';
+
+/** Returns the store's last known price, or null. */
+export function getCachedPrice({ database }) {
+  return getSetting(database, 'cachedPrice');
+}
+
+/** Caches the price, because the Paywall often opens on the camera's Wi-Fi, without internet. */
+export async function fetchPrice({ database, entitlements }) {
+  const price = await entitlements.getPrice();
+  if (price.status === 'available') {
+    // A full disk must not hide a price that the store has just returned.
+    await setSetting(database, 'cachedPrice', price.displayPrice).catch(() => {});
+  }
+  return price;
+}
