@@ -1,0 +1,32 @@
+import { listFreeImports } from '../database/freeImports';
+import { listPhotosOfCamera, removePhotos, savePhotos } from '../database/photos';
+import { diffRoll } from '../models/roll';
+import { discardFiles } from './fileOperations';
+
+/**
+ * Applies the connected camera's roll to that camera's records, in one transaction. A listing that
+ * fails changes nothing.
+ *
+ * @returns the photos that are on the roll, newest first.
+ */
+export async function syncRoll({ camera, crypto, database, files }, { serial, model }) {
+  const entries = await camera.listRoll();
+  const { photos, removedPhotos } = await database.transact(async (transaction) => {
+    const diff = diffRoll({
+      photos: await listPhotosOfCamera(transaction, serial),
+      entries,
+      camera: { serial, model },
+      freeImports: await listFreeImports(transaction),
+      createId: crypto.createUuid,
+      syncedAt: new Date().toISOString(),
+    });
+    await removePhotos(transaction, diff.removedPhotos);
+    await savePhotos(transaction, diff.savedPhotos);
+    return { ...diff, photos: await listPhotosOfCamera(transaction, serial) };
+  });
+  await discardFiles(
+    files,
+    removedPhotos.map((photo) => photo.cameraThumbPath),
+  );
+  return photos.filter((photo) => photo.isOnRoll);
+}
