@@ -25,7 +25,6 @@ export function createCameraSession(services, onChange) {
   let session = INITIAL_SESSION;
   let queuedSync = null;
   let batteryTimer = null;
-  let isTakingPhoto = false;
 
   function updateSession(changes) {
     session = { ...session, ...changes };
@@ -75,16 +74,12 @@ export function createCameraSession(services, onChange) {
     updateSession({ ...INITIAL_SESSION, ...failure });
   }
 
-  function handleNewPhoto() {
-    if (!isTakingPhoto) requestSync();
-  }
-
   /** Subscribes to the camera's events and returns the function that unsubscribes. */
   function observeCamera() {
     const subscriptions = [
       camera.onConnect(handleConnect),
       camera.onDisconnect(handleDisconnect),
-      camera.onNewPhoto(handleNewPhoto),
+      camera.onNewPhoto(requestSync),
       camera.onPhotoDeleted(requestSync),
     ];
     return () => {
@@ -112,14 +107,7 @@ export function createCameraSession(services, onChange) {
     disconnect: () => camera.disconnect(),
 
     /** Resolves to the new photo's `cameraFileId` once it is in the library. */
-    async takePhoto() {
-      isTakingPhoto = true;
-      try {
-        return await takePhoto(services, getIdentity());
-      } finally {
-        isTakingPhoto = false;
-      }
-    },
+    takePhoto: () => takePhoto(services, getIdentity()),
   };
 
   return { actions, observeCamera };
