@@ -3,7 +3,7 @@ import mitt from 'mitt';
 import { AppError } from '../utils/AppError';
 
 const CHUNKS_PER_DOWNLOAD = 50;
-const DEFAULT_SERIALS = { gen1: 'A000000001', gen2: 'B0000000002' };
+const DEFAULT_SERIALS = { gen1: 'A500000001', gen2: 'B5500000002' };
 
 const DEFAULT_SETTINGS = {
   model: 'gen1',
@@ -25,8 +25,8 @@ const DEFAULT_SETTINGS = {
 
 /**
  * An in-memory CameraClient (see camera/index.js) with a `controls` object for faults.
- * `loadRoll(model, shotCount)` resolves to the roll followed by `shotCount` additional photos, each
- * `{ id, name, capturedAt, sizeBytes, sha1, readBytes(), readThumb() }`.
+ * `loadRoll(model, { shotCount })` resolves to the roll followed by `shotCount` additional photos:
+ * `{ id, name, capturedAt, serial, sizeBytes, sha1 or readSha1(), readBytes(), readThumb() }`.
  */
 export function createFakeCamera({ loadRoll, ...initialSettings }) {
   const settings = { ...DEFAULT_SETTINGS };
@@ -82,7 +82,7 @@ export function createFakeCamera({ loadRoll, ...initialSettings }) {
 
   function loadCard() {
     const { model } = settings;
-    cardsByModel[model] ??= Promise.resolve(loadRoll(model, 0)).then((photos) => ({
+    cardsByModel[model] ??= Promise.resolve(loadRoll(model, { shotCount: 0 })).then((photos) => ({
       photos,
       serial: photos[0]?.serial || DEFAULT_SERIALS[model],
       shotCount: 0,
@@ -157,13 +157,13 @@ export function createFakeCamera({ loadRoll, ...initialSettings }) {
       await sink.write(chunk);
       onProgress(offset + chunk.length, bytes.length);
     }
-    return { sizeBytes: photo.sizeBytes, sha1: photo.sha1 };
+    return { sizeBytes: photo.sizeBytes, sha1: photo.sha1 ?? (await photo.readSha1?.()) };
   }
 
   async function pressShutter() {
     const card = await loadCard();
     card.shotCount += 1;
-    const photo = (await loadRoll(settings.model, card.shotCount)).at(-1);
+    const photo = (await loadRoll(settings.model, { shotCount: card.shotCount })).at(-1);
     card.photos = [...card.photos, { ...photo, capturedAt: new Date().toISOString() }];
     if (identity) events.emit('newPhoto', photo.id);
     return { id: photo.id };
