@@ -3,6 +3,7 @@ function createNodeProject(displayName, directories = [displayName]) {
     displayName,
     testEnvironment: 'node',
     testMatch: directories.map((directory) => `<rootDir>/tests/${directory}/**/*.test.js`),
+    transformIgnorePatterns: ['/node_modules/(?!make-plural/)'],
     transform: {
       '\\.js$': [
         'babel-jest',
