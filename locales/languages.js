@@ -66,6 +66,10 @@ export const LANGUAGES = [
   defineLanguage('ja', '日本語', japanese, japaneseDates, { twelveHourPattern: 'aK:mm' }),
 ];
 
+export function findLanguage(code) {
+  return LANGUAGES.find((language) => language.code === code);
+}
+
 function findLanguageByTag(languageTag) {
   const [primarySubtag] = languageTag.split('-');
   return LANGUAGES.find((language) => language.primarySubtag === primarySubtag);
@@ -77,8 +81,6 @@ function findLanguageByTag(languageTag) {
  */
 export function resolveLanguage(setting, preferredTags) {
   return (
-    LANGUAGES.find(({ code }) => code === setting) ??
-    preferredTags.map(findLanguageByTag).find(Boolean) ??
-    FALLBACK_LANGUAGE
+    findLanguage(setting) ?? preferredTags.map(findLanguageByTag).find(Boolean) ?? FALLBACK_LANGUAGE
   );
 }

@@ -1,8 +1,8 @@
 import { getSetting, setSetting } from '../database/settings';
 
-/** Returns the store's last known price, or null. */
+/** Returns the store's last known price, or null if there is none or it is unreadable. */
 export function getCachedPrice({ database }) {
-  return getSetting(database, 'cachedPrice');
+  return getSetting(database, 'cachedPrice').catch(() => null);
 }
 
 /** Caches the price, because the Paywall often opens on the camera's Wi-Fi, without internet. */

@@ -1,12 +1,15 @@
 import { getEntitlement, updateEntitlement } from '../database/entitlement';
 import { deriveEntitlementChanges, getStoreOutcome } from '../models/subscription';
+import { AppError } from '../utils/AppError';
 
 /** Stores what `report` proves, and returns the status to show. */
-async function applyStoreReport(database, report) {
-  const entitlement = await getEntitlement(database);
-  const changes = deriveEntitlementChanges(entitlement, report, Date.now());
-  if (changes) await updateEntitlement(database, changes);
-  return getStoreOutcome({ ...entitlement, ...changes }, report, Date.now());
+function applyStoreReport(database, report) {
+  return database.transact(async (transaction) => {
+    const entitlement = await getEntitlement(transaction);
+    const changes = deriveEntitlementChanges(entitlement, report, Date.now());
+    if (changes) await updateEntitlement(transaction, changes);
+    return getStoreOutcome({ ...entitlement, ...changes }, report, Date.now());
+  });
 }
 
 /** Updates the cached entitlement from the store. An unreachable store leaves it unchanged. */
@@ -27,4 +30,14 @@ export async function purchasePro({ database, entitlements }) {
 
 export async function restorePro({ database, entitlements }) {
   return applyStoreReport(database, await entitlements.restore());
+}
+
+/** Opens the store's subscription page, then reads what the user changed there. */
+export async function manageSubscription(services) {
+  try {
+    await services.entitlements.manage();
+  } catch (cause) {
+    throw new AppError('storePageUnavailable', `manage() failed: ${cause.message}`, { cause });
+  }
+  await verifyEntitlement(services);
 }
