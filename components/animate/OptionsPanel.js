@@ -1,0 +1,95 @@
+import { memo, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { useLanguage } from '../../contexts/LanguageContext';
+import {
+  ANIMATION_CHOICES,
+  hasPerspectiveMove,
+  PERSPECTIVE_PATHS,
+} from '../../modules/light-field/animation';
+import { sizes, spacing } from '../../theme';
+import SegmentedControl from '../SegmentedControl';
+import Text from '../Text';
+import ChoiceTiles from './ChoiceTiles';
+import TabBar from './TabBar';
+import { translateChoice } from './translateChoice';
+
+// Each tab has one row of tiles and two segmented controls, so the picture above never moves.
+const OPTIONS_BY_TAB = {
+  motion: ['path', 'strength', 'focusMode'],
+  output: ['orientation', 'durationS', 'format'],
+};
+
+const TILES_BY_OPTION = {
+  path: PERSPECTIVE_PATHS,
+  orientation: {
+    landscape: { icon: 'tablet-landscape-outline' },
+    vertical: { icon: 'phone-portrait-outline' },
+  },
+};
+
+function OptionRow({ name, ...controlProps }) {
+  const { t } = useLanguage();
+  const label = t(`animate.options.${name}`);
+  const tiles = TILES_BY_OPTION[name];
+  const Control = tiles ? ChoiceTiles : SegmentedControl;
+  const choices = ANIMATION_CHOICES[name].map((value) => ({
+    value,
+    label: translateChoice(t, name, value),
+    icon: tiles?.[value].icon,
+  }));
+  return (
+    <View style={styles.row}>
+      <Text variant="caption" color="secondaryText" maxFontSizeMultiplier={1.5} numberOfLines={1}>
+        {label}
+      </Text>
+      <Control label={label} options={choices} {...controlProps} />
+    </View>
+  );
+}
+
+function OptionsPanel({ options, isDisabled, onChange }) {
+  const { t } = useLanguage();
+  const [tabName, setTabName] = useState('motion');
+  const tabs = Object.keys(OPTIONS_BY_TAB).map((name) => ({
+    name,
+    label: t(`animate.tabs.${name}`),
+  }));
+  return (
+    <View style={styles.panel}>
+      <TabBar tabs={tabs} selectedName={tabName} onSelect={setTabName} />
+      <ScrollView
+        alwaysBounceVertical={false}
+        persistentScrollbar
+        style={styles.scrollView}
+        contentContainerStyle={styles.rows}
+      >
+        {OPTIONS_BY_TAB[tabName].map((name) => (
+          <OptionRow
+            key={name}
+            name={name}
+            value={options[name]}
+            isDisabled={isDisabled || (name === 'strength' && !hasPerspectiveMove(options))}
+            onChange={(value) => onChange(name, value)}
+          />
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+// Progress renders the screen once for every encoded frame.
+export default memo(OptionsPanel);
+
+const styles = StyleSheet.create({
+  panel: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    alignSelf: 'center',
+    paddingHorizontal: spacing.screen,
+  },
+  scrollView: { flexGrow: 0, marginHorizontal: -spacing.screen },
+  rows: { gap: spacing.md, paddingTop: spacing.md, paddingHorizontal: spacing.screen },
+  row: { gap: 6 },
+});

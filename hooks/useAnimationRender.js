@@ -1,0 +1,66 @@
+import { Mutex } from 'async-mutex';
+import { useCallback, useEffect, useRef, useState } from 'react';
+
+import { useEntitlement } from '../contexts/EntitlementContext';
+import { useServices } from '../contexts/ServicesContext';
+import { canExportPhoto } from '../models/quota';
+import { renderAnimation } from '../workflows/renderAnimation';
+import { usePaywall } from './usePaywall';
+
+const IDLE = { status: 'idle' };
+// The renderer reports these when the system takes its GL context away.
+const INTERRUPTION_CODES = ['cancelled', 'contextLost'];
+
+function getFailedState({ code = 'unexpected' }) {
+  return {
+    status: 'failed',
+    errorCode: INTERRUPTION_CODES.includes(code) ? 'renderInterrupted' : code,
+  };
+}
+
+/**
+ * Runs one render at a time, and cancels it on unmount. `status` is 'idle', 'rendering' (with
+ * `fraction`), 'done' (with `output`) or 'failed' (with `errorCode`). `reset()` cancels a render
+ * or dismisses its result.
+ */
+export function useAnimationRender({ photo, edit, options, waitForRenderer }) {
+  const services = useServices();
+  const { entitlement } = useEntitlement();
+  const requestPro = usePaywall();
+  const [state, setState] = useState(IDLE);
+  // A cancelled render must release the encoder before the next one starts.
+  const [mutex] = useState(() => new Mutex());
+  const controllerRef = useRef(null);
+
+  useEffect(() => () => controllerRef.current?.abort(), []);
+
+  const reset = useCallback(() => {
+    controllerRef.current?.abort();
+    setState(IDLE);
+  }, []);
+
+  async function runJob(signal) {
+    const report = (nextState) => !signal.aborted && setState(nextState);
+    const onProgress = (fraction) => report({ status: 'rendering', fraction });
+    onProgress(0);
+    try {
+      const renderer = await waitForRenderer();
+      const output = await mutex.runExclusive(() =>
+        renderAnimation(services, { photo, edit, options, renderer, signal, onProgress }),
+      );
+      report({ status: 'done', output });
+    } catch (error) {
+      report(getFailedState(error));
+    }
+  }
+
+  async function start() {
+    const isAllowed = canExportPhoto(entitlement, photo, Date.now());
+    if (!isAllowed && !(await requestPro('export'))) return;
+    controllerRef.current?.abort();
+    controllerRef.current = new AbortController();
+    await runJob(controllerRef.current.signal);
+  }
+
+  return { ...state, start, reset };
+}
