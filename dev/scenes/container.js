@@ -17,6 +17,10 @@ export function createSection(payload, type = 'LFC') {
   return { type, payload, ref: `sha1-${computeSha1(payload)}` };
 }
 
+export function getPaddedLength(byteLength) {
+  return Math.ceil(byteLength / ALIGNMENT_BYTES) * ALIGNMENT_BYTES;
+}
+
 function createHeader(type, byteLength) {
   const header = Buffer.alloc(byteLength);
   header.write(`\x89${type}\r\n\x1a\n`, 'latin1');
@@ -27,8 +31,7 @@ function encodeSection({ type, payload, ref }) {
   const header = createHeader(type, SECTION_HEADER_BYTES);
   header.writeUInt32BE(payload.length, 12);
   header.write(ref, 16, 'latin1');
-  const paddedLength = Math.ceil(payload.length / ALIGNMENT_BYTES) * ALIGNMENT_BYTES;
-  return [header, payload, Buffer.alloc(paddedLength - payload.length)];
+  return [header, payload, Buffer.alloc(getPaddedLength(payload.length) - payload.length)];
 }
 
 /** Concatenates `sections`, in order, to the bytes of an `.lfp` or `.lfr` file. */

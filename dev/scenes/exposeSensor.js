@@ -39,9 +39,11 @@ function getTransmission(vignetting, radiusPixels) {
  * lenslet centred at (`x`, `y`), all in sensor pixels. That pixel sees a plane of depth `lambda`
  * at (`x - lambda * u`, `y - lambda * v`).
  *
+ * `gain` scales the radiance, of which 1 reaches the white level.
  * `noiseLevel` is the standard deviation of shot noise at the white level, as a fraction of it.
  */
-export function exposeSensor(sensor, sampleRadiance, { noiseLevel = 0, noiseSeed = 1 } = {}) {
+export function exposeSensor(sensor, sampleRadiance, options = {}) {
+  const { gain = 1, noiseLevel = 0, noiseSeed = 1 } = options;
   const { width, height, blackLevel, whiteLevel, vignetting } = sensor;
   const findLensletCenter = createLensletFinder(sensor);
   const siteResponses = getSiteResponses(sensor);
@@ -58,7 +60,7 @@ export function exposeSensor(sensor, sampleRadiance, { noiseLevel = 0, noiseSeed
       const color = sampleRadiance(center[0], center[1], u, v);
       const response = siteResponses[(y & 1) * 2 + (x & 1)];
       const signal = response[0] * color[0] + response[1] * color[1] + response[2] * color[2];
-      const level = max(0, signal) * getTransmission(vignetting, sqrt(u * u + v * v));
+      const level = max(0, gain * signal) * getTransmission(vignetting, sqrt(u * u + v * v));
       const noise = (hashIntegers(x, y, noiseSeed) - 0.5) * noiseWidth * sqrt(level);
       const value = blackLevel + (level + noise) * (whiteLevel - blackLevel);
       values[y * width + x] = min(whiteLevel, max(0, value + 0.5));

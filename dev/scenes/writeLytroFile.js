@@ -1,4 +1,10 @@
-import { computeSha1, createSection, encodeJson, writeContainer } from './container';
+import {
+  computeSha1,
+  createSection,
+  encodeJson,
+  getPaddedLength,
+  writeContainer,
+} from './container';
 import { createFrameMetadata } from './frameMetadata';
 import { packSensorValues } from './packSensorValues';
 
@@ -15,14 +21,16 @@ const DEFAULT_OPTIONS = {
   editMetadata: () => {},
 };
 
+export const SERIALS = { gen1: 'A500000001', gen2: 'B5500000002' };
+
 const MODEL_OPTIONS = {
   gen1: {
-    serial: 'A500000001',
+    serial: SERIALS.gen1,
     tableVersion: 1,
     sectionOrder: ['table', 'sensor', 'metadata', 'privateMetadata', 'preview'],
   },
   gen2: {
-    serial: 'B5500000002',
+    serial: SERIALS.gen2,
     tableVersion: 2,
     sectionOrder: ['metadata', 'privateMetadata', 'preview', 'sensor', 'table'],
   },
@@ -64,12 +72,22 @@ function createVersion2Table(frame, pictureId, thumbnails) {
  * `.lfr`), the frame `metadata` and `pictureId`.
  */
 export function writeLytroFile(sensor, values, options = {}) {
+  return writeFiles(sensor, packSensorValues(sensor, values), options);
+}
+
+/** Returns the length of the container that `writeLytroFile` writes for any sensor values. */
+export function getContainerSize(sensor, options) {
+  const rawLength = (sensor.width * sensor.height * sensor.bitsPerPixel) / 8;
+  const { containerBytes } = writeFiles(sensor, new Uint8Array(0), options);
+  return containerBytes.length + getPaddedLength(rawLength);
+}
+
+function writeFiles(sensor, rawBytes, options) {
   const capture = { ...DEFAULT_OPTIONS, ...MODEL_OPTIONS[sensor.model], ...options };
   const { preview, serial, capturedAt } = capture;
   const metadata = createFrameMetadata(sensor, capture);
   capture.editMetadata(metadata);
   const privateMetadata = { camera: { serialNumber: serial } };
-  const rawBytes = packSensorValues(sensor, values);
 
   const sections = {
     sensor: createSection(rawBytes),

@@ -4,7 +4,7 @@ import { exposeSensor } from '../../dev/scenes/exposeSensor';
 import { encodePreview } from '../../dev/scenes/previews';
 import { createSensor } from '../../dev/scenes/sensor';
 import { createSrgbImage } from '../../dev/scenes/srgb';
-import { writeLytroFile } from '../../dev/scenes/writeLytroFile';
+import { SERIALS, writeLytroFile } from '../../dev/scenes/writeLytroFile';
 
 const { sin } = Math;
 
@@ -72,6 +72,7 @@ function createRollEntry(model, index, scale) {
   return {
     id: photo.pictureId,
     name: photo.name,
+    serial: SERIALS[model],
     capturedAt: photo.capturedAt,
     sizeBytes: photo.containerBytes.length,
     sha1: computeSha1(photo.containerBytes),

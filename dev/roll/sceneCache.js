@@ -1,0 +1,49 @@
+import { once } from 'node:events';
+import { existsSync, mkdirSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
+import path from 'node:path';
+import { Worker } from 'node:worker_threads';
+
+import { Semaphore } from 'async-mutex';
+import { buildSync } from 'esbuild';
+
+import { computeSha1 } from '../scenes/container';
+
+const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
+const MAX_WORKER_COUNT = 3;
+
+const workerSemaphore = new Semaphore(Math.min(MAX_WORKER_COUNT, availableParallelism()));
+const jobsByPath = new Map();
+
+const workerSource = buildSync({
+  entryPoints: [path.join(__dirname, 'sceneWorker.js')],
+  absWorkingDir: ROOT_DIRECTORY,
+  bundle: true,
+  platform: 'node',
+  write: false,
+}).outputFiles[0].text;
+
+// The directory is named after the generator's code, so editing a scene invalidates its files.
+const cacheDirectory = path.join(ROOT_DIRECTORY, '.cache/scenes', computeSha1(workerSource));
+
+export function getCachePath(fileName) {
+  return path.join(cacheDirectory, fileName);
+}
+
+async function runWorker(workerData) {
+  mkdirSync(cacheDirectory, { recursive: true });
+  await once(new Worker(workerSource, { eval: true, execArgv: [], workerData }), 'exit');
+}
+
+/** Resolves to the path of `fileName`, which a job of sceneWorker.js writes if it is missing. */
+export async function ensureCachedFile(fileName, jobName, parameters) {
+  const outputPath = getCachePath(fileName);
+  if (!jobsByPath.has(outputPath) && !existsSync(outputPath)) {
+    const job = workerSemaphore
+      .runExclusive(() => runWorker({ jobName, outputPath, parameters }))
+      .finally(() => jobsByPath.delete(outputPath));
+    jobsByPath.set(outputPath, job);
+  }
+  await jobsByPath.get(outputPath);
+  return outputPath;
+}

@@ -1,0 +1,12 @@
+import { ORANGES } from './oranges';
+
+/**
+ * The fake camera's roll, oldest first. Lengths are in centimetres and colours in linear sRGB.
+ *
+ * - `capture`: options for `writeLytroFile`.
+ * - `camera`: `nearDepth` has lambda -10, and the thumbnail is focused at `subjectDepth`.
+ * - `lights`: rectangles. An optional `getTransmission(position)` casts the shade of unseen leaves.
+ * - `getEnvironment(direction)`: the light from outside the model, which must fill the frame.
+ * - `ambient`: the light of every bounce after the first. `haze` is optional.
+ */
+export const SCENES = [ORANGES, ORANGES, ORANGES, ORANGES, ORANGES];
