@@ -42,8 +42,11 @@ export function failInterruptedAnimationJobs(database) {
   );
 }
 
-/** Removes every job of the given photos. */
-export function removeAnimationJobs(database, photoIds) {
+export function removeAnimationJob(database, jobId) {
+  return database.write(CHANGE, 'DELETE FROM animationJobs WHERE id = ?', [jobId]);
+}
+
+export function removeAnimationJobsOfPhotos(database, photoIds) {
   return database.write(
     CHANGE,
     'DELETE FROM animationJobs WHERE photoId IN (SELECT value FROM json_each(?))',

@@ -67,7 +67,8 @@ export function createDatabase(connection) {
   async function enqueueTask(task) {
     const changes = [];
     const result = await mutex.runExclusive(() => task(createSession(connection, changes)));
-    changes.forEach(({ table, keys }) => emitter.emit(table, keys));
+    // The callback is async so that a listener's exception cannot report a committed write as failed.
+    changes.forEach(async ({ table, keys }) => emitter.emit(table, keys));
     return result;
   }
 

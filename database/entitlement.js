@@ -2,8 +2,9 @@ const SUBSCRIPTION_COLUMNS = [
   'proActive',
   'proExpiresAt',
   'lastVerifiedAt',
-  'status',
+  'storeStatus',
   'willRenew',
+  'isExpiryEstimated',
   'purchaseToken',
 ];
 
@@ -14,7 +15,12 @@ export async function getEntitlement(database) {
        (SELECT COUNT(*) FROM freeImports) AS freeImportsUsed
      FROM entitlement`,
   );
-  return { ...row, proActive: Boolean(row.proActive), willRenew: Boolean(row.willRenew) };
+  return {
+    ...row,
+    proActive: Boolean(row.proActive),
+    willRenew: Boolean(row.willRenew),
+    isExpiryEstimated: Boolean(row.isExpiryEstimated),
+  };
 }
 
 /** Stores the subscription fields that `changes` holds, and ignores any other field. */

@@ -14,3 +14,8 @@ export function saveFreeImport(database, { sensorSha1, cameraSerial, cameraFileI
     [sensorSha1, cameraSerial, cameraFileId],
   );
 }
+
+export async function hasFreeImport(database, sensorSha1) {
+  const freeImports = await listFreeImports(database);
+  return freeImports.some((freeImport) => freeImport.sensorSha1 === sensorSha1);
+}

@@ -59,8 +59,9 @@ const MIGRATIONS = [
      proActive INTEGER NOT NULL DEFAULT 0,
      proExpiresAt TEXT,
      lastVerifiedAt TEXT,
-     status TEXT,
-     willRenew INTEGER,
+     storeStatus TEXT,
+     willRenew INTEGER NOT NULL DEFAULT 0,
+     isExpiryEstimated INTEGER NOT NULL DEFAULT 0,
      purchaseToken TEXT
    ) STRICT;
    INSERT INTO entitlement (id) VALUES (1);

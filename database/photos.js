@@ -56,6 +56,10 @@ export function listPhotos(database) {
   return selectPhotos(database, 'true');
 }
 
+export function listImportedPhotos(database) {
+  return selectPhotos(database, 'lfPath IS NOT NULL');
+}
+
 export function listPhotosById(database, photoIds) {
   return selectPhotos(database, 'id IN (SELECT value FROM json_each(?))', [
     JSON.stringify(photoIds),

@@ -1,3 +1,5 @@
+import { clamp } from '../utils/clamp';
+
 const EDIT_RANGES = {
   focus: { min: 0, max: 1 },
   aperture: { min: 0, max: 1 },
@@ -14,9 +16,6 @@ export function createDefaultEdit(focus) {
 /** Returns only the five adjustable values of `edit`, each limited to its range. */
 export function clampEdit(edit) {
   return Object.fromEntries(
-    Object.entries(EDIT_RANGES).map(([name, { min, max }]) => [
-      name,
-      Math.min(max, Math.max(min, edit[name])),
-    ]),
+    Object.entries(EDIT_RANGES).map(([name, { min, max }]) => [name, clamp(edit[name], min, max)]),
   );
 }

@@ -49,11 +49,14 @@ export function getTemporaryPath(uuid, extension = 'part') {
   return `${TEMPORARY_DIRECTORY}/${uuid}.${extension}`;
 }
 
-/** A name for other apps to show, such as Refocal-20270108-143200-3f9a61c2.jpg (UTC capture time). */
+/** A readable ASCII name for an ISO time, such as Refocal-20270108-143200 (UTC). */
+export function getDatedName(isoTime) {
+  const digits = isoTime.replace(/\D/g, '');
+  return `${FILE_NAME_PREFIX}-${digits.slice(0, 8)}-${digits.slice(8, 14)}`;
+}
+
 function getSharedFileName(photo, uuid, extension) {
-  const digits = photo.capturedAt.replace(/\D/g, '');
-  const timestamp = `${digits.slice(0, 8)}-${digits.slice(8, 14)}`;
-  return `${FILE_NAME_PREFIX}-${timestamp}-${uuid.slice(-FILE_NAME_ID_LENGTH)}.${extension}`;
+  return `${getDatedName(photo.capturedAt)}-${uuid.slice(-FILE_NAME_ID_LENGTH)}.${extension}`;
 }
 
 /** A finished animation. It is kept while an AnimationJob has it as `outputPath`. */

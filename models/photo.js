@@ -19,6 +19,10 @@ export function isOnlyCopy(photo) {
   return isOnPhone(photo) && !photo.isOnRoll;
 }
 
+export function hasFields(record, fields) {
+  return Object.keys(fields).every((name) => record[name] === fields[name]);
+}
+
 /** Orders photos as the queries of database/photos.js do. */
 export function compareNewestFirst(first, second) {
   const field = ['capturedAt', 'name', 'id'].find((name) => first[name] !== second[name]);
@@ -43,6 +47,18 @@ export function createPhoto({ id, cameraSerial, cameraFileId, model, name, captu
     isFreeImport: false,
     cameraThumbPath: null,
   };
+}
+
+/** Creates the record of a photo whose identity comes from its file's PictureInfo. */
+export function createPhotoFromInfo(id, name, { cameraSerial, pictureId, model, capturedAt }) {
+  return createPhoto({ id, cameraSerial, cameraFileId: pictureId, model, name, capturedAt });
+}
+
+/** The record of an imported photo that turns out to be the roll's `cameraPhoto`. */
+export function withRollFieldsOf(photo, cameraPhoto) {
+  const { cameraSerial, cameraFileId, listedSizeBytes, listedSha1, cameraThumbPath } = cameraPhoto;
+  const rollFields = { cameraSerial, cameraFileId, listedSizeBytes, listedSha1, cameraThumbPath };
+  return { ...photo, ...rollFields, state: 'onPhone', isOnRoll: true };
 }
 
 /** The record once its original is stored. The file's metadata overrides the roll's listing. */

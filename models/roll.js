@@ -1,4 +1,4 @@
-import { createPhoto, isOnPhone } from './photo';
+import { createPhoto, hasFields, isOnPhone } from './photo';
 
 /** The fields that a roll's entry determines in the record `photo`. */
 function getListedFields(photo, entry) {
@@ -10,10 +10,6 @@ function getListedFields(photo, entry) {
   return isOnPhone(photo)
     ? { ...fields, state: 'onPhone' }
     : { ...fields, sizeBytes: entry.sizeBytes ?? photo.sizeBytes };
-}
-
-function hasFields(photo, fields) {
-  return Object.keys(fields).every((name) => photo[name] === fields[name]);
 }
 
 /**

@@ -1,0 +1,56 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import { createContext, useContext, useEffect, useMemo, useSyncExternalStore } from 'react';
+
+import { createImportQueue } from '../workflows/importQueue';
+import { useServices } from './ServicesContext';
+
+const ImportsContext = createContext(null);
+
+function KeepAwake() {
+  // Android rejects the deactivation if the activity has been destroyed.
+  useKeepAwake('imports', { suppressDeactivateWarnings: true });
+  return null;
+}
+
+export function ImportsProvider({ children }) {
+  const services = useServices();
+  const queue = useMemo(() => createImportQueue(services), [services]);
+  const status = useSyncExternalStore(queue.subscribe, () => queue.getState().status);
+
+  useEffect(() => queue.startObserving(), [queue]);
+
+  return (
+    <ImportsContext value={queue}>
+      {status === 'running' && <KeepAwake />}
+      {children}
+    </ImportsContext>
+  );
+}
+
+/**
+ * Returns the queue's actions, whose identity never changes:
+ *
+ * - `enqueuePhotos(photos)` and `enqueueFiles(pickedFiles)`; a photo that is already queued is ignored
+ * - `cancelJob(jobId)` removes one job in any state, and `cancelAll()` every unfinished one
+ * - `resume()` checks the quota again for blocked jobs; Pro resumes them without it
+ * - `retryFailed()` queues the jobs that `canRetryJob` accepts again
+ * - `dismiss()` removes the finished jobs
+ */
+export function useImports() {
+  return useContext(ImportsContext).actions;
+}
+
+/**
+ * Returns `{ status, jobs, fraction, secondsLeft }`. `status` is idle, running, paused (the app is
+ * suspended or the camera disconnected), blocked (by the quota) or finished.
+ */
+export function useImportQueue() {
+  const { subscribe, getState } = useContext(ImportsContext);
+  return useSyncExternalStore(subscribe, getState);
+}
+
+/** Returns the ImportJob of a camera photo, or undefined. Other jobs cause no re-render. */
+export function useImportJob(photoId) {
+  const { subscribe, getJob } = useContext(ImportsContext);
+  return useSyncExternalStore(subscribe, () => getJob(photoId));
+}

@@ -1,0 +1,73 @@
+import initSqlJs from 'sql.js';
+
+let sqlJsPromise;
+
+/** The methods of an expo-sqlite connection that the app uses. */
+function createConnection(database, isOpen) {
+  function assertOpen() {
+    if (!isOpen()) throw new Error('Access to closed resource');
+  }
+
+  async function getAllAsync(sql, parameters) {
+    assertOpen();
+    const statement = database.prepare(sql, parameters);
+    try {
+      const rows = [];
+      while (statement.step()) rows.push(statement.getAsObject());
+      return rows;
+    } finally {
+      statement.free();
+    }
+  }
+
+  return {
+    getAllAsync,
+    runAsync: getAllAsync,
+    async execAsync(sql) {
+      assertOpen();
+      database.run(sql);
+    },
+    async closeAsync() {},
+  };
+}
+
+/**
+ * The `sqlite` service on sql.js. Like a new process, each `openDatabase()` invalidates the previous
+ * connection and rolls back its open transaction.
+ *
+ * Tests also get the database `file`, with `readBytes()`, `writeBytes(bytes)` and `quarantinedFiles`.
+ */
+export async function createSqlJsSqlite() {
+  sqlJsPromise ??= initSqlJs();
+  const { Database } = await sqlJsPromise;
+  let database = new Database();
+  let connection = null;
+
+  const file = {
+    quarantinedFiles: [],
+    // export() closes and reopens the file.
+    readBytes() {
+      connection = null;
+      return database.export();
+    },
+    writeBytes(bytes) {
+      connection = null;
+      database.close();
+      database = new Database(bytes.slice());
+    },
+  };
+
+  return {
+    async openDatabase() {
+      file.readBytes();
+      const newConnection = createConnection(database, () => connection === newConnection);
+      connection = newConnection;
+      return connection;
+    },
+    async quarantineDatabase() {
+      file.quarantinedFiles.push(file.readBytes());
+      file.writeBytes(new Uint8Array());
+    },
+    file,
+  };
+}

@@ -1,0 +1,49 @@
+import { listStaleTiles } from '../database/photos';
+import { developPhoto } from './developPhoto';
+import { createSerialRunner } from './serialRunner';
+
+/**
+ * Develops new imports and re-renders the tiles of edited photos, one at a time. A photo that fails
+ * is reported to `onFailure(photoId)` and skipped until its next edit or the next launch.
+ */
+export function createBackgroundDeveloper(services, onFailure) {
+  const { database } = services;
+  const failedRevisions = new Map();
+  let controller = null;
+
+  async function findNextTile() {
+    // After a failed query, the next change to a photo or an edit tries again.
+    const tiles = await listStaleTiles(database).catch(() => []);
+    return tiles.find(({ photoId, revision }) => failedRevisions.get(photoId) !== revision);
+  }
+
+  const requestDevelopment = createSerialRunner(async () => {
+    const tile = controller && (await findNextTile());
+    if (!tile || !controller) return;
+    try {
+      await developPhoto(services, tile, controller.signal);
+    } catch (error) {
+      if (error.code !== 'cancelled') {
+        failedRevisions.set(tile.photoId, tile.revision);
+        onFailure(tile.photoId);
+      }
+    }
+    requestDevelopment();
+  });
+
+  /** Uses the GPU until the returned function is called, which cancels the photo in progress. */
+  function startDeveloping() {
+    controller = new AbortController();
+    const subscriptions = ['photos', 'edits'].map((table) =>
+      database.subscribe(table, requestDevelopment),
+    );
+    requestDevelopment();
+    return () => {
+      subscriptions.forEach((unsubscribe) => unsubscribe());
+      controller.abort();
+      controller = null;
+    };
+  }
+
+  return { startDeveloping };
+}

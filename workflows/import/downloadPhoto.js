@@ -1,0 +1,81 @@
+import { AppError } from '../../utils/AppError';
+import { assertNotCancelled, ensureFreeSpace } from './importChecks';
+
+const RETRY_COUNT = 1;
+const LINK_ERROR_CODES = ['connectionLost', 'cameraTimeout'];
+
+async function reconnectCamera(camera, photo) {
+  const { serial } = await camera.connect();
+  if (serial !== photo.cameraSerial) {
+    throw new AppError(
+      'photoNotOnCamera',
+      `Photo ${photo.id} is on camera ${photo.cameraSerial}; camera ${serial} is connected`,
+    );
+  }
+}
+
+/** Makes one attempt, which continues after the bytes that `path` already holds. */
+async function downloadRemainder(services, photo, path, { signal, onProgress }) {
+  const { camera, files, lightField } = services;
+  const offset = (await files.getSize(path)) ?? 0;
+  if (offset === 0) {
+    const sizeBytes = photo.listedSizeBytes ?? (await camera.getFileSize(photo.cameraFileId));
+    lightField.assertWithinLimit('fileBytes', sizeBytes);
+    await ensureFreeSpace(files, sizeBytes);
+  }
+  assertNotCancelled(signal);
+  return camera.download(
+    photo.cameraFileId,
+    (receivedBytes, totalBytes) => onProgress({ status: 'downloading', receivedBytes, totalBytes }),
+    signal,
+    { offset, write: (bytes) => files.appendBytes(path, bytes) },
+  );
+}
+
+/** The system closes a suspended app's sockets, so such a failure does not use the retry. */
+async function downloadWithRetry(services, photo, path, options) {
+  const { appState, camera } = services;
+  let retriesLeft = RETRY_COUNT;
+  for (let attemptIndex = 0; ; attemptIndex += 1) {
+    await appState.waitUntilActive();
+    assertNotCancelled(options.signal);
+    let wasSuspended = false;
+    const unsubscribe = appState.onChange((isActive) => {
+      wasSuspended ||= !isActive;
+    });
+    try {
+      if (attemptIndex > 0) await reconnectCamera(camera, photo);
+      return await downloadRemainder(services, photo, path, options);
+    } catch (error) {
+      if (!wasSuspended) retriesLeft -= 1;
+      if (!LINK_ERROR_CODES.includes(error.code) || retriesLeft < 0) throw error;
+      options.onProgress({ status: 'retrying' });
+    } finally {
+      unsubscribe();
+    }
+  }
+}
+
+/** Compares `actual` with each of `expectedValues` that the camera supplied. */
+function assertMatches(name, actual, expectedValues) {
+  const mismatch = expectedValues.find((expected) => (expected ?? actual) !== actual);
+  if (mismatch !== undefined) {
+    throw new AppError('corruptDownload', `${name} is ${actual}; the camera reported ${mismatch}`);
+  }
+}
+
+/**
+ * Downloads a photo to `path` and checks it against the size and hash that the camera supplies.
+ * Resolves to `{ metadataBytes }`, which is present if the file is a bare raw.
+ */
+export async function downloadPhoto(services, photo, path, options) {
+  const { crypto, files } = services;
+  const result = await downloadWithRetry(services, photo, path, options);
+  options.onProgress({ status: 'verifying' });
+  assertMatches('sizeBytes', await files.getSize(path), [photo.listedSizeBytes, result.sizeBytes]);
+  if (photo.listedSha1 || result.sha1) {
+    const sha1 = await crypto.computeSha1(await files.readBytes(path));
+    assertMatches('sha1', sha1, [photo.listedSha1, result.sha1]);
+  }
+  return { metadataBytes: result.metadataBytes };
+}

@@ -1,0 +1,61 @@
+import { getFileStem } from '../../models/paths';
+
+// Lytro Desktop names the processed files of IMG_0001.lfp IMG_0001-stk.lfp and IMG_0001-dm.lfp.
+const PROCESSED_SUFFIX = /-(stk|dm)$/;
+const CAMERA_METADATA_NAME = /\.txt$/i;
+
+/** Groups the files whose names suggest one photo, without reading any of them. */
+export function groupFilesByName(pickedFiles) {
+  const groups = new Map();
+  for (const file of pickedFiles) {
+    const key = getFileStem(file.name).toLowerCase().replace(PROCESSED_SUFFIX, '');
+    groups.set(key, [...(groups.get(key) ?? []), file]);
+  }
+  return [...groups.values()];
+}
+
+export async function releaseFiles(pickedFiles) {
+  await Promise.allSettled(pickedFiles.map((file) => file.release()));
+}
+
+/** Like identifyFile, but a container without light-field data is 'processed'. */
+async function classifyFile(lightField, file) {
+  const kind = await lightField.identifyFile(file);
+  if (kind !== 'container') return kind;
+  return lightField.readPictureInfo(file).then(
+    () => kind,
+    (error) => (error.code === 'noLightFieldData' ? 'processed' : kind),
+  );
+}
+
+/**
+ * Pairs the largest unidentified file with a metadata file, preferring the camera's own. Files of
+ * equal name come from different directories, and nothing tells which belong together.
+ */
+function findRawPair(otherFiles, metadataFiles) {
+  const names = [...otherFiles, ...metadataFiles].map((file) => file.name.toLowerCase());
+  const isAmbiguous = new Set(names).size < names.length;
+  if (isAmbiguous || otherFiles.length === 0 || metadataFiles.length === 0) return null;
+  const [rawFile] = [...otherFiles].sort((first, second) => second.sizeBytes - first.sizeBytes);
+  const cameraMetadataFile = metadataFiles.find((file) => CAMERA_METADATA_NAME.test(file.name));
+  return [rawFile, cameraMetadataFile ?? metadataFiles[0]];
+}
+
+/**
+ * Splits one group, by content, into at least one argument for importFile. Processed and surplus
+ * metadata files that accompany a photo, such as an Illum's small .LFP, are released and left out.
+ */
+export async function splitFileGroup({ lightField }, group) {
+  if (group.length === 1) return [group];
+  const filesByKind = { container: [], processed: [], metadata: [], other: [] };
+  for (const file of group) filesByKind[await classifyFile(lightField, file)].push(file);
+  const { container, processed, metadata, other } = filesByKind;
+
+  const rawPair = findRawPair(other, metadata);
+  if (!rawPair && container.length === 0) return group.map((file) => [file]);
+
+  const isUnpaired = (file) => !rawPair?.includes(file);
+  await releaseFiles([...processed, ...metadata].filter(isUnpaired));
+  const singleFiles = [...container, ...other].filter(isUnpaired).map((file) => [file]);
+  return rawPair ? [rawPair, ...singleFiles] : singleFiles;
+}

@@ -1,0 +1,74 @@
+import { hasFreeImport } from '../../database/freeImports';
+import { findPhotoByIdentity, findPhotoBySensorSha1, removePhotos } from '../../database/photos';
+import { getSidecarPath } from '../../models/paths';
+import { isOnPhone, toImportedPhoto, withRollFieldsOf } from '../../models/photo';
+import { discardFiles, requireFileSize, withTemporaryFile } from '../fileOperations';
+import { saveImportedPhoto, selectRecordForOriginal } from '../library/photoRecords';
+import { writeSidecar } from '../library/sidecar';
+import { checkImportQuota } from './importChecks';
+
+/**
+ * A file without a picture ID cannot be matched to its camera-only record until that is downloaded
+ * too. The two records then become one.
+ */
+async function mergeWithCameraRecord(transaction, duplicate, identity) {
+  const cameraPhoto = await findPhotoByIdentity(transaction, identity);
+  if (!cameraPhoto || isOnPhone(cameraPhoto) || duplicate.isOnRoll) return duplicate;
+  const photo = withRollFieldsOf(duplicate, cameraPhoto);
+  await removePhotos(transaction, [cameraPhoto]);
+  await saveImportedPhoto(transaction, photo);
+  return photo;
+}
+
+async function createImportedRecord(transaction, newPhoto, original) {
+  const wasFreeImport = await hasFreeImport(transaction, original.sensorSha1);
+  return toImportedPhoto(await selectRecordForOriginal(transaction, newPhoto), {
+    ...original,
+    isFreeImport: await checkImportQuota(transaction, wasFreeImport),
+    importedAt: new Date().toISOString(),
+  });
+}
+
+// The sidecar goes first: without its original, it would read as a deleted free photo.
+async function discardUncommittedFiles(files, photo) {
+  await discardFiles(files, [getSidecarPath(photo.id)]);
+  await discardFiles(files, [photo.lfPath]);
+}
+
+/**
+ * Moves a verified container from `temporaryPath` into the library. Deduplication, the quota, the
+ * record and the counter share one transaction, so concurrent imports cannot exceed the limit.
+ *
+ * @param newPhoto The record to create, unless the library has one with its identity.
+ * @returns {Promise<{ photo, isDuplicate: boolean }>}
+ */
+export async function storeOriginal(services, temporaryPath, { newPhoto, info, sensorSha1 }) {
+  const { database, files } = services;
+  const sizeBytes = await requireFileSize(files, temporaryPath);
+  let photo = null;
+  try {
+    return await database.transact(async (transaction) => {
+      const duplicate = await findPhotoBySensorSha1(transaction, sensorSha1);
+      if (duplicate) {
+        const mergedPhoto = await mergeWithCameraRecord(transaction, duplicate, newPhoto);
+        return { photo: mergedPhoto, isDuplicate: true };
+      }
+      photo = await createImportedRecord(transaction, newPhoto, { info, sensorSha1, sizeBytes });
+      await files.move(temporaryPath, photo.lfPath);
+      await writeSidecar(services, photo);
+      await saveImportedPhoto(transaction, photo);
+      return { photo, isDuplicate: false };
+    });
+  } catch (error) {
+    if (photo) await discardUncommittedFiles(files, photo);
+    throw error;
+  }
+}
+
+/** Like storeOriginal, for the container that verifyOriginal assembled from a raw and its metadata. */
+export function storeAssembledOriginal(services, { containerChunks, ...original }) {
+  return withTemporaryFile(services, async (temporaryPath) => {
+    for (const chunk of containerChunks) await services.files.appendBytes(temporaryPath, chunk);
+    return storeOriginal(services, temporaryPath, original);
+  });
+}

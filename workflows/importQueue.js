@@ -1,0 +1,156 @@
+import { getEntitlement } from '../database/entitlement';
+import {
+  canRetryJob,
+  createCameraJob,
+  createFileJob,
+  isJobFinished,
+  QUEUED_JOB_FIELDS,
+} from '../models/importJob';
+import { isProActive } from '../models/quota';
+import { assertNotCancelled } from './import/importChecks';
+import { createJobList } from './import/jobList';
+import { groupFilesByName, releaseFiles, splitFileGroup } from './import/pickedFiles';
+import { importFile } from './importFile';
+import { importPhoto } from './importPhoto';
+import { observeCameraSerial } from './observeCameraSerial';
+import { createSerialRunner } from './serialRunner';
+
+/**
+ * Imports camera photos and picked files one at a time. A job waits while the app is suspended,
+ * while its camera is disconnected, and after the quota has blocked the queue.
+ * contexts/ImportsContext.js documents the state and the actions.
+ */
+export function createImportQueue(services) {
+  const { appState, camera, crypto, database } = services;
+  const jobList = createJobList(canRunJob);
+  const runJobs = createSerialRunner(async () => {
+    for (let job = jobList.findRunnableJob(); job; job = jobList.findRunnableJob()) {
+      await runJob(job);
+    }
+  });
+  let connectedSerial = null;
+  let activeRun = null;
+
+  function canRunJob(job) {
+    const isReachable = job.source === 'files' || job.cameraSerial === connectedSerial;
+    return isReachable && !job.isBlocked && appState.isActive();
+  }
+
+  function continueQueue() {
+    jobList.publishState();
+    runJobs();
+  }
+
+  async function importFileGroup(job, options) {
+    const [pickedFiles, ...otherImports] = await splitFileGroup(services, job.pickedFiles);
+    assertNotCancelled(options.signal);
+    jobList.setJob(createFileJob(job.id, pickedFiles));
+    otherImports.forEach((files) => jobList.setJob(createFileJob(crypto.createUuid(), files)));
+    return importFile(services, pickedFiles, options);
+  }
+
+  async function runJob(job) {
+    const controller = new AbortController();
+    const { signal } = controller;
+    function onProgress(progress) {
+      if (!signal.aborted) jobList.reportProgress(job.id, progress);
+    }
+
+    activeRun = { jobId: job.id, controller };
+    try {
+      const { photo, isDuplicate } = await (job.source === 'camera'
+        ? importPhoto(services, { id: job.photoId }, { signal, onProgress })
+        : importFileGroup(job, { signal, onProgress }));
+      onProgress({ status: isDuplicate ? 'duplicate' : 'imported', photoId: photo.id });
+    } catch (error) {
+      if (!signal.aborted) handleJobError(job, error);
+    }
+    activeRun = null;
+    await releaseFiles(signal.aborted ? job.pickedFiles : getUnneededFiles(job.id));
+  }
+
+  function getUnneededFiles(jobId) {
+    const job = jobList.getJob(jobId);
+    return job && isJobFinished(job) && !canRetryJob(job) ? job.pickedFiles : [];
+  }
+
+  function handleJobError(job, error) {
+    if (error.code === 'proRequired') {
+      updateJobs((other) => !isJobFinished(other), { ...QUEUED_JOB_FIELDS, isBlocked: true });
+      // A purchase may have completed since the quota was checked.
+      resumeIfPro();
+    } else {
+      const errorCode = error.code ?? 'unexpected';
+      updateJobs(({ id }) => id === job.id, { status: 'failed', errorCode, secondsLeft: null });
+    }
+  }
+
+  function updateJobs(predicate, changes) {
+    for (const job of jobList.listJobs().filter(predicate)) jobList.updateJob(job.id, changes);
+    continueQueue();
+  }
+
+  function removeJobs(predicate) {
+    for (const job of jobList.listJobs().filter(predicate)) {
+      jobList.removeJob(job.id);
+      if (job.id === activeRun?.jobId) activeRun.controller.abort();
+      else releaseFiles(job.pickedFiles);
+    }
+    continueQueue();
+  }
+
+  function enqueueJobs(newJobs) {
+    if (newJobs.length === 0) return;
+    if (jobList.getState().status === 'finished') removeJobs(isJobFinished);
+    for (const newJob of newJobs) {
+      const job = jobList.getJob(newJob.id);
+      if (!job || job.isBlocked || isJobFinished(job)) jobList.setJob(newJob);
+    }
+    continueQueue();
+  }
+
+  function resume() {
+    updateJobs((job) => job.isBlocked, { isBlocked: false });
+  }
+
+  async function resumeIfPro() {
+    if (!jobList.listJobs().some((job) => job.isBlocked)) return;
+    // If the query fails, the queue stays blocked until resume() is called.
+    const entitlement = await getEntitlement(database).catch(() => null);
+    if (entitlement && isProActive(entitlement, Date.now())) resume();
+  }
+
+  function handleCameraChange(serial) {
+    connectedSerial = serial;
+    continueQueue();
+  }
+
+  const actions = {
+    enqueuePhotos: (photos) => enqueueJobs(photos.map(createCameraJob)),
+    enqueueFiles(pickedFiles) {
+      const groups = groupFilesByName(pickedFiles);
+      enqueueJobs(groups.map((group) => createFileJob(crypto.createUuid(), group)));
+    },
+    cancelJob: (jobId) => removeJobs((job) => job.id === jobId),
+    cancelAll: () => removeJobs((job) => !isJobFinished(job)),
+    resume,
+    retryFailed: () => updateJobs(canRetryJob, QUEUED_JOB_FIELDS),
+    dismiss: () => removeJobs(isJobFinished),
+  };
+
+  /** Follows the camera, the app's state and the entitlement until the returned function is called. */
+  function startObserving() {
+    const subscriptions = [
+      observeCameraSerial(camera, handleCameraChange),
+      appState.onChange(continueQueue),
+      database.subscribe('entitlement', resumeIfPro),
+    ];
+    return () => {
+      subscriptions.forEach((unsubscribe) => unsubscribe());
+      actions.cancelAll();
+    };
+  }
+
+  const { getState, subscribe, getPublishedJob } = jobList;
+  return { getState, subscribe, getJob: getPublishedJob, actions, startObserving };
+}

@@ -1,0 +1,84 @@
+import { listPhotos, listPhotosById } from '../database/photos';
+import { compareNewestFirst } from '../models/photo';
+import { createThumbnailLoader } from './library/thumbnailLoader';
+import { createSerialRunner } from './serialRunner';
+import { createStateStore } from './stateStore';
+
+/** Replaces the records of `changedIds` with `changedPhotos`; an ID without one was removed. */
+function applyChanges(state, changedIds, changedPhotos) {
+  const photosById = new Map(state.photosById);
+  changedIds.forEach((photoId) => photosById.delete(photoId));
+  changedPhotos.forEach((photo) => photosById.set(photo.id, photo));
+
+  const keepsOrder = changedPhotos.every((photo) => {
+    const previousPhoto = state.photosById.get(photo.id);
+    return previousPhoto && compareNewestFirst(previousPhoto, photo) === 0;
+  });
+  const photos = keepsOrder
+    ? state.photos.map(({ id }) => photosById.get(id)).filter(Boolean)
+    : [...photosById.values()].sort(compareNewestFirst);
+
+  const failedIds = [...state.failedThumbnailIds].filter((id) => !photosById.get(id)?.thumbPath);
+  const hasSameFailures = failedIds.length === state.failedThumbnailIds.size;
+  const failedThumbnailIds = hasSameFailures ? state.failedThumbnailIds : new Set(failedIds);
+  return { photos, photosById, failedThumbnailIds };
+}
+
+/**
+ * Mirrors the photos table in memory and loads missing camera thumbnails. After the first query it
+ * reads only the rows that change, so all other records keep their identity.
+ */
+export function createPhotoStore(services) {
+  const { database } = services;
+  const { getState, subscribe, updateState } = createStateStore({
+    photos: [],
+    photosById: new Map(),
+    failedThumbnailIds: new Set(),
+    isLoading: true,
+    error: null,
+  });
+  const thumbnailLoader = createThumbnailLoader(services, {
+    getState,
+    subscribe,
+    setThumbnailFailed,
+  });
+  const changedIds = new Set();
+
+  const readChanges = createSerialRunner(async () => {
+    const photoIds = [...changedIds];
+    changedIds.clear();
+    try {
+      const photos = await (getState().isLoading
+        ? listPhotos(database)
+        : listPhotosById(database, photoIds));
+      updateState({ ...applyChanges(getState(), photoIds, photos), isLoading: false });
+    } catch (error) {
+      updateState({ error });
+    }
+  });
+
+  function handlePhotosChange(photoIds) {
+    photoIds.forEach((photoId) => changedIds.add(photoId));
+    readChanges();
+  }
+
+  /** Marks a photo that has no picture to show, until it gets one. */
+  function setThumbnailFailed(photoId) {
+    const { photosById, failedThumbnailIds } = getState();
+    if (photosById.get(photoId)?.thumbPath || failedThumbnailIds.has(photoId)) return;
+    updateState({ failedThumbnailIds: new Set(failedThumbnailIds).add(photoId) });
+  }
+
+  /** Follows the database and the camera until the returned function is called. */
+  function startObserving() {
+    const subscriptions = [
+      database.subscribe('photos', handlePhotosChange),
+      thumbnailLoader.startObserving(),
+    ];
+    readChanges();
+    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  }
+
+  const { requestThumbnails } = thumbnailLoader;
+  return { getState, subscribe, requestThumbnails, setThumbnailFailed, startObserving };
+}
