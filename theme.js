@@ -12,6 +12,7 @@ export const colors = {
   raisedSurface: '#232328',
   divider: '#26262B',
   track: '#35353C',
+  inactiveBar: '#4A4A52',
   text: '#F5F5F7',
   secondaryText: '#A3A3AB',
   accent: '#FFAC32',

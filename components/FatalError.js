@@ -1,0 +1,28 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useLanguage } from '../contexts/LanguageContext';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { translateError } from '../utils/translateError';
+import Button from './Button';
+import EmptyState from './EmptyState';
+import ScreenFooter from './ScreenFooter';
+
+/** Replaces a screen's content when it cannot work. `children` are further actions. */
+export default function FatalError({ code, onRetry, children }) {
+  const { t } = useLanguage();
+  const { title, message } = translateError(t, code);
+  useAnnouncement(title);
+  return (
+    <View style={styles.screen}>
+      <EmptyState icon="warning-outline" title={title} message={message} />
+      <ScreenFooter>
+        <Button label={t('common.retry')} onPress={onRetry} />
+        {children}
+      </ScreenFooter>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+});

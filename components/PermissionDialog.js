@@ -1,0 +1,26 @@
+import { Linking } from 'react-native';
+
+import { useLanguage } from '../contexts/LanguageContext';
+import Button from './Button';
+import Dialog from './Dialog';
+
+export default function PermissionDialog({ onShare, onClose }) {
+  const { t } = useLanguage();
+
+  function handleOpenSettings() {
+    onClose();
+    Linking.openSettings();
+  }
+
+  return (
+    <Dialog
+      title={t('output.permissionTitle')}
+      message={t('output.permissionMessage')}
+      actions={[
+        <Button key="share" variant="raised" label={t('common.share')} onPress={onShare} />,
+        <Button key="settings" label={t('common.openSettings')} onPress={handleOpenSettings} />,
+      ]}
+      onDismiss={onClose}
+    />
+  );
+}

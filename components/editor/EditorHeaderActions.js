@@ -1,0 +1,41 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useLanguage } from '../../contexts/LanguageContext';
+import { useStoreValue } from '../../hooks/useStoreValue';
+import { getEdit, isEdited } from '../../models/editorState';
+import { showToast } from '../../utils/toast';
+import HeaderButton from '../HeaderButton';
+import IconButton from '../IconButton';
+
+export default function EditorHeaderActions({ store, isReady, onShowInfo }) {
+  const { t } = useLanguage();
+  const hasEdits = useStoreValue(store, isEdited);
+
+  function handleReset() {
+    const previousEdit = getEdit(store.getState());
+    store.changeEdit(store.getState().defaultEdit);
+    showToast(t('editor.resetDone'), {
+      label: t('editor.undo'),
+      onPress: () => store.changeEdit(previousEdit),
+    });
+  }
+
+  return (
+    <View style={styles.actions}>
+      <IconButton
+        icon="information-circle-outline"
+        label={t('photoInfo.title')}
+        onPress={onShowInfo}
+      />
+      <HeaderButton
+        label={t('editor.reset')}
+        isDisabled={!isReady || !hasEdits}
+        onPress={handleReset}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', alignItems: 'center' },
+});

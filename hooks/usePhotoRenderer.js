@@ -1,0 +1,56 @@
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { PixelRatio } from 'react-native';
+
+import { useServices } from '../contexts/ServicesContext';
+import { createRendererSession } from '../workflows/rendererSession';
+import { useLayoutSize } from './useLayoutSize';
+import { useStoreValue } from './useStoreValue';
+
+/**
+ * Opens a renderer for `photo` on each GL context of `<PhotoSurface {...surfaceProps} />`.
+ * `renderer` is null while there is none, such as behind another screen. `drawFrame` changes
+ * identity whenever the surface must be drawn again.
+ */
+export function usePhotoRenderer(photo) {
+  const services = useServices();
+  const [session] = useState(() => createRendererSession(services));
+  const { renderer, error, isRefined } = useStoreValue(session, (state) => state);
+  const [gl, setGl] = useState(null);
+  const [contextKey, setContextKey] = useState(0);
+  const [size, handleLayout] = useLayoutSize();
+
+  const openRenderer = useEffectEvent(() => session.openRenderer(gl, photo));
+  useEffect(() => (gl ? openRenderer() : undefined), [gl, photo.id]);
+
+  const drawFrame = useCallback(
+    (frame, { isInteractive = false } = {}) => {
+      renderer?.requestPreview(frame, {
+        width: PixelRatio.getPixelSizeForLayoutSize(size.width),
+        height: PixelRatio.getPixelSizeForLayoutSize(size.height),
+        isInteractive,
+      });
+    },
+    [renderer, size],
+  );
+
+  function retry() {
+    session.reset();
+    setContextKey((key) => key + 1);
+  }
+
+  return {
+    renderer,
+    errorCode: error && (error.code ?? 'unexpected'),
+    isRefined,
+    waitForRenderer: session.waitForRenderer,
+    drawFrame,
+    retry,
+    surfaceProps: {
+      photo,
+      contextKey,
+      hasSize: size !== null,
+      onLayout: handleLayout,
+      onContextChange: setGl,
+    },
+  };
+}

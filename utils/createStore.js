@@ -1,0 +1,18 @@
+/** Holds an immutable state object outside React, for values that change on every frame. */
+export function createStore(initialState) {
+  let state = initialState;
+  const listeners = new Set();
+  return {
+    getState: () => state,
+    setState(changes) {
+      state = { ...state, ...changes };
+      listeners.forEach((listener) => listener(state));
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+  };
+}
