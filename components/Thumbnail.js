@@ -8,7 +8,7 @@ import Icon from './Icon';
 const FADE_MS = 150;
 
 /** A photo's stored thumbnail over a placeholder. `style` gives the size. */
-export default function Thumbnail({ photo, hasFailed = false, style, children }) {
+export default function Thumbnail({ photo, hasFailed = false, style, onError, children }) {
   const { files } = useServices();
   return (
     <View style={[styles.frame, style]}>
@@ -24,6 +24,7 @@ export default function Thumbnail({ photo, hasFailed = false, style, children })
           cachePolicy="memory"
           transition={FADE_MS}
           style={StyleSheet.absoluteFill}
+          onError={onError}
         />
       )}
       {children}

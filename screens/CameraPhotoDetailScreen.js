@@ -1,0 +1,77 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useLayoutEffect } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import Button from '../components/Button';
+import EmptyState from '../components/EmptyState';
+import ImportActions from '../components/photoDetail/ImportActions';
+import PhotoDetails from '../components/PhotoDetails';
+import ScreenFooter from '../components/ScreenFooter';
+import ScreenLayout from '../components/ScreenLayout';
+import StateBadge from '../components/StateBadge';
+import Thumbnail from '../components/Thumbnail';
+import { useCameraSession } from '../contexts/CameraSessionContext';
+import { useImportJob, useImports } from '../contexts/ImportsContext';
+import { useLanguage } from '../contexts/LanguageContext';
+import { usePhoto } from '../contexts/PhotosContext';
+import { useCameraFileSize } from '../hooks/useCameraFileSize';
+import { radii, spacing } from '../theme';
+
+/** Leaves room for the details and the progress on a small phone. */
+const THUMBNAIL_WINDOW_FRACTION = 0.42;
+
+export default function CameraPhotoDetailScreen({ navigation, route }) {
+  const { t } = useLanguage();
+  const { height: windowHeight } = useWindowDimensions();
+  const isFocused = useIsFocused();
+  const photo = usePhoto(route.params.photoId);
+  const job = useImportJob(route.params.photoId);
+  const { cancelJob } = useImports();
+  const session = useCameraSession();
+  const isCameraConnected = session.state === 'connected' && session.serial === photo?.cameraSerial;
+  const sizeBytes = useCameraFileSize(photo ?? {}, isCameraConnected);
+  const isImported = job?.status === 'imported' || job?.status === 'duplicate';
+  const name = photo?.name;
+
+  useLayoutEffect(() => {
+    if (name) navigation.setOptions({ title: name });
+  }, [navigation, name]);
+
+  useEffect(() => {
+    if (!isImported || !isFocused) return;
+    navigation.replace('Editor', { photoId: job.photoId });
+    // The Editor is the result, so Gallery has nothing to report for this job.
+    cancelJob(job.id);
+  }, [navigation, isImported, isFocused, job, cancelJob]);
+
+  if (!photo) {
+    return (
+      <>
+        <EmptyState
+          icon="image-outline"
+          title={t('photoDetail.goneTitle')}
+          message={t('photoDetail.goneMessage')}
+        />
+        <ScreenFooter>
+          <Button label={t('photoDetail.backToPhotos')} onPress={() => navigation.goBack()} />
+        </ScreenFooter>
+      </>
+    );
+  }
+
+  return (
+    <ScreenLayout footer={<ImportActions photo={photo} isCameraConnected={isCameraConnected} />}>
+      <Thumbnail
+        photo={photo}
+        style={[styles.thumbnail, { height: windowHeight * THUMBNAIL_WINDOW_FRACTION }]}
+      >
+        <StateBadge state={photo.state} inset={spacing.md} />
+      </Thumbnail>
+      <PhotoDetails photo={photo} sizeBytes={sizeBytes} />
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  thumbnail: { borderRadius: radii.card },
+});
