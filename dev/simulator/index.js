@@ -8,7 +8,7 @@ import { encodeEvent } from './contents';
 const HOST = '127.0.0.1';
 const HEARTBEAT_INTERVAL_MS = 100;
 const SERIALS = { gen1: 'A500000001', gen2: 'B5500000002' };
-const DISCONNECT_ERROR_CODES = ['ECONNRESET', 'EPIPE', 'ERR_STREAM_PREMATURE_CLOSE'];
+const DISCONNECT_ERROR_CODES = ['ECONNRESET', 'EPIPE', 'ABORT_ERR', 'ERR_STREAM_PREMATURE_CLOSE'];
 
 const DEFAULT_SETTINGS = {
   manufacturer: 'Lytro, Inc.',
