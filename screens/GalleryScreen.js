@@ -57,7 +57,7 @@ export default function GalleryScreen({ navigation }) {
   );
 
   return (
-    <View style={[styles.fill, { paddingTop: insets.top }]}>
+    <View testID="gallery" style={[styles.fill, { paddingTop: insets.top }]}>
       {isSelecting ? (
         <GalleryHeader title={t('gallery.selected', { count: selectedPhotos.length })}>
           <HeaderButton label={t('common.done')} onPress={endSelection} />

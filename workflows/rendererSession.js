@@ -7,9 +7,14 @@ const CLOSED_STATE = { renderer: null, error: null, isRefined: false };
 export function createRendererSession(services) {
   const { getState, setState, subscribe } = createStore(CLOSED_STATE);
 
-  async function runRenderer(gl, photo, signal) {
+  async function runRenderer(gl, photo, signal, onPreviewError) {
     const storage = await createPhotoStorage(services, photo);
-    const renderer = await services.lightField.openRenderer({ gl, storage, signal });
+    const renderer = await services.lightField.openRenderer({
+      gl,
+      storage,
+      signal,
+      onPreviewError,
+    });
     if (signal.aborted) {
       await renderer.dispose();
       return;
@@ -24,9 +29,10 @@ export function createRendererSession(services) {
   function openRenderer(gl, photo) {
     const controller = new AbortController();
     setState(CLOSED_STATE);
-    runRenderer(gl, photo, controller.signal).catch((error) => {
+    function handleError(error) {
       if (!controller.signal.aborted) setState({ renderer: null, error });
-    });
+    }
+    runRenderer(gl, photo, controller.signal, handleError).catch(handleError);
     return () => {
       controller.abort();
       setState({ renderer: null, isRefined: false });
