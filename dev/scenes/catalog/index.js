@@ -1,3 +1,7 @@
+import { BILLIARDS } from './billiards';
+import { CHESS } from './chess';
+import { COFFEE } from './coffee';
+import { MUSHROOMS } from './mushrooms';
 import { ORANGES } from './oranges';
 
 /**
@@ -9,4 +13,4 @@ import { ORANGES } from './oranges';
  * - `getEnvironment(direction)`: the light from outside the model, which must fill the frame.
  * - `ambient`: the light of every bounce after the first. `haze` is optional.
  */
-export const SCENES = [ORANGES, ORANGES, ORANGES, ORANGES, ORANGES];
+export const SCENES = [ORANGES, COFFEE, MUSHROOMS, CHESS, BILLIARDS];
