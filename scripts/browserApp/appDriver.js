@@ -1,0 +1,58 @@
+import { readFile } from 'node:fs/promises';
+
+import { createTranslator } from '../../locales/createTranslator';
+import { findLanguage } from '../../locales/languages';
+
+/**
+ * Wraps a Playwright `page` of the app. Elements are found by translation key, so the same steps
+ * run in every language. `problems` collects uncaught errors and console errors and warnings.
+ */
+export function createAppDriver(page, language) {
+  const t = createTranslator(findLanguage(language));
+  const getControl = (role, key, values) =>
+    page.getByRole(role, { name: t(key, values), exact: true }).last();
+  const waitForText = (key, values) =>
+    page.getByText(t(key, values), { exact: true }).filter({ visible: true }).first().waitFor();
+
+  /** Runs `action` and returns the file that it saves to the photo library or shares. */
+  async function captureSavedFile(action) {
+    const [download] = await Promise.all([page.waitForEvent('download'), action()]);
+    return readFile(await download.path());
+  }
+
+  /** Calls a method of a fake's `controls` in the page. */
+  function callControl(serviceName, methodName, value) {
+    return page.evaluate(
+      (call) => window.refocal.services[call.serviceName].controls[call.methodName](call.value),
+      { serviceName, methodName, value },
+    );
+  }
+
+  return {
+    page,
+    t,
+    ...recordPageEvents(page),
+    getControl,
+    waitForText,
+    captureSavedFile,
+    pressButton: (key, values) => getControl('button', key, values).click(),
+    selectOption: (key, values) => getControl('radio', key, values).click(),
+    controlCamera: (methodName, value) => callControl('camera', methodName, value),
+    controlStore: (methodName, value) => callControl('entitlements', methodName, value),
+    configureCamera: (settings) => callControl('camera', 'configure', settings),
+    configureDevice: (settings) =>
+      page.evaluate((changes) => Object.assign(window.refocal.device, changes), settings),
+  };
+}
+
+function recordPageEvents(page) {
+  const problems = [];
+  const requestUrls = [];
+  page.on('pageerror', (error) => problems.push(error.message));
+  page.on('console', (message) => {
+    if (['error', 'warning'].includes(message.type())) problems.push(message.text());
+  });
+  page.on('request', (request) => requestUrls.push(request.url()));
+  page.on('websocket', (socket) => requestUrls.push(socket.url()));
+  return { problems, requestUrls };
+}

@@ -1,0 +1,68 @@
+// A user's common steps, on a driver from appDriver.js. Each resolves once its result is shown.
+
+export function getTiles(app) {
+  return app.page.getByTestId('photo-tile');
+}
+
+export function getTile(app, photoName) {
+  return getTiles(app).and(app.page.getByLabel(photoName));
+}
+
+export function waitForFreeImports(app, left) {
+  return app.waitForText('gallery.freeImportsLeft', { left, limit: 3 });
+}
+
+export function goBack(app) {
+  return app.page.getByLabel(/back$/i).filter({ visible: true }).click();
+}
+
+/** From Gallery, back to Gallery. */
+export async function connectCamera(app) {
+  await app.pressButton('gallery.connect');
+  await app.waitForText('connect.heading');
+  await app.pressButton('connect.connect');
+  await app.getControl('button', 'gallery.shutter').waitFor();
+}
+
+export function getPicture(app) {
+  return app.getControl('img', 'editor.picture');
+}
+
+export function waitForEditor(app) {
+  return app.getControl('switch', 'editor.depthOverlay').waitFor();
+}
+
+/** From Gallery to Camera Photo Detail, where it presses Import. */
+export async function startImport(app, photoName) {
+  await getTile(app, photoName).click();
+  await app.pressButton('photoDetail.import');
+}
+
+/** From Gallery to the Editor. */
+export async function importPhoto(app, photoName) {
+  await startImport(app, photoName);
+  await waitForEditor(app);
+}
+
+/** From Gallery to the Editor, for a photo that is on the phone. */
+export async function openEditor(app, photoName) {
+  await getTile(app, photoName).click();
+  await waitForEditor(app);
+}
+
+export async function selectPhotos(app, photoNames) {
+  await app.pressButton('gallery.select');
+  for (const photoName of photoNames) await getTile(app, photoName).click();
+}
+
+/** Adds photos to Gallery's import queue, without waiting for it to finish. */
+export async function enqueuePhotos(app, photoNames) {
+  await selectPhotos(app, photoNames);
+  await app.pressButton('gallery.importSelected', { count: photoNames.length });
+}
+
+/** Taps `locator` at a point given in fractions of its size. */
+export async function tapPoint(locator, { x, y }) {
+  const { width, height } = await locator.boundingBox();
+  await locator.click({ position: { x: x * width, y: y * height } });
+}
