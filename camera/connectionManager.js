@@ -85,5 +85,7 @@ export function createConnectionManager(options) {
     return () => events.off(eventName, listener);
   }
 
-  return { connect, disconnect, getConnection, subscribe };
+  const getIdentity = () => connection?.identity ?? null;
+
+  return { connect, disconnect, getConnection, getIdentity, subscribe };
 }

@@ -1,5 +1,5 @@
+import { readMetadataSummary } from '../modules/light-field/formats';
 import { AppError } from '../utils/AppError';
-import { readString } from './bytes';
 import { fetchPictureFile, loadPictureFile } from './pictureFiles';
 import { loadContent, readChunk } from './transfer';
 
@@ -21,23 +21,14 @@ function createCancellableChannel(channel, signal) {
   return { runExclusive };
 }
 
-function parsePictureIds(metadataBytes) {
-  try {
-    const pictureIds = JSON.parse(readString(metadataBytes)).master?.picture?.derivationArray;
-    return pictureIds?.filter(Boolean) ?? [];
-  } catch (cause) {
-    throw new AppError('corruptDownload', 'The .TXT file is not picture metadata', { cause });
-  }
-}
-
 /** Fetches a gen1 picture's .TXT and checks that its path still belongs to that picture. */
 async function fetchMetadata(channel, { model, picture }) {
   const { bytes } = await fetchPictureFile(channel, { model, picture, kind: 'metadata' });
-  const pictureIds = parsePictureIds(bytes);
-  if (picture.pictureId && pictureIds.length > 0 && !pictureIds.includes(picture.pictureId)) {
+  const { pictureId } = readMetadataSummary(bytes);
+  if (pictureId && picture.pictureId && pictureId !== picture.pictureId.toLowerCase()) {
     throw new AppError(
       'corruptDownload',
-      `${picture.name}.TXT describes ${pictureIds}; expected ${picture.pictureId}`,
+      `${picture.name}.TXT describes ${pictureId}; expected ${picture.pictureId}`,
     );
   }
   return bytes;

@@ -18,6 +18,7 @@ const DOWNLOAD_PRIORITY = 1;
  * @property {() => Promise<{serial, model}>} connect Idempotent. Codes: cameraTimeout,
  *   unsupportedCamera, localNetworkDenied, and cancelled after `disconnect`.
  * @property {() => void} disconnect
+ * @property {() => {serial, model} | null} getIdentity Null unless connected.
  * @property {() => Promise<{id, name, capturedAt, sizeBytes?, sha1?}[]>} listRoll Resolves only to a
  *   complete listing. Codes: incompleteRoll, ambiguousRoll, rollTooLong.
  * @property {(id) => Promise<{bytes, extension}>} getThumb An upright PNG or JPEG. Waits for downloads.
@@ -45,7 +46,7 @@ const DOWNLOAD_PRIORITY = 1;
  */
 export function createCameraClient(options) {
   const timing = { ...DEFAULT_TIMING, ...options.timing };
-  const { connect, disconnect, getConnection, subscribe } = createConnectionManager({
+  const { connect, disconnect, getConnection, getIdentity, subscribe } = createConnectionManager({
     releaseNetwork: () => {},
     isPermissionError: () => false,
     ...options,
@@ -89,6 +90,7 @@ export function createCameraClient(options) {
   return {
     connect,
     disconnect,
+    getIdentity,
     listRoll,
     getThumb: (id) => fileMutex.runExclusive(() => fetchThumbnail(id), THUMBNAIL_PRIORITY),
     getFileSize,

@@ -188,6 +188,7 @@ export function createFakeCamera({ loadRoll, ...initialSettings }) {
   return {
     connect,
     disconnect: () => closeConnection(null),
+    getIdentity: () => identity,
     listRoll,
     getThumb,
     getFileSize: async (id) => (await findPhoto(id)).sizeBytes,

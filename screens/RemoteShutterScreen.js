@@ -34,7 +34,7 @@ export default function RemoteShutterScreen({ navigation }) {
   const [takenFileIds, setTakenFileIds] = useState([]);
   const isConnected = state === 'connected';
   const isWaiting = shot.status === 'waiting';
-  useKeepAwake();
+  useKeepAwake('remoteShutter', { suppressDeactivateWarnings: true });
   useAnnouncement(isWaiting && t('shutter.waiting'));
   useAnnouncement(shot.status === 'taken' && t('shutter.taken'));
 

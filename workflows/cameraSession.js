@@ -76,6 +76,7 @@ export function createCameraSession(services, onChange) {
 
   /** Subscribes to the camera's events and returns the function that unsubscribes. */
   function observeCamera() {
+    if (camera.getIdentity()) handleConnect(camera.getIdentity());
     const subscriptions = [
       camera.onConnect(handleConnect),
       camera.onDisconnect(handleDisconnect),
@@ -94,9 +95,7 @@ export function createCameraSession(services, onChange) {
       if (session.state !== 'connected') {
         updateSession({ state: 'connecting', lastError: null });
         try {
-          const identity = await connectCamera(services);
-          // A client that was already connected emits no event.
-          if (session.state === 'connecting') handleConnect(identity);
+          await connectCamera(services);
         } catch (error) {
           handleDisconnect(error);
         }

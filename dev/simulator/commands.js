@@ -46,7 +46,8 @@ export function createRequestHandler({ settings, card, onViolation }) {
       settings.dropCount -= 1;
       return null;
     }
-    if (corruptsDownload) chunk[chunk.length >> 1] ^= 0xff;
+    const middleIndex = Math.floor(content.length / 2) - offset;
+    if (corruptsDownload && middleIndex in chunk) chunk[middleIndex] ^= 0xff;
     return chunk;
   }
 

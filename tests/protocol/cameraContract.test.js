@@ -46,6 +46,15 @@ describe.each([
     expect(await camera.connect()).toEqual({ model, serial: expect.stringMatching(/^[AB]\d+$/) });
   });
 
+  test('has an identity only while connected', async () => {
+    const { camera } = await connectCamera();
+    expect(camera.getIdentity()).toMatchObject({ model });
+
+    camera.disconnect();
+
+    expect(camera.getIdentity()).toBeNull();
+  });
+
   test('opens one connection for concurrent and repeated connect calls', async () => {
     const { camera } = await startCamera();
     const handleConnect = jest.fn();

@@ -1,27 +1,9 @@
 import { createConnection } from 'node:net';
 
-import mitt from 'mitt';
-
 import { createCameraClient } from '../../camera';
 import { startSimulator } from '../../dev/simulator';
+import { createFakeAppState } from './fakeAppState';
 import { loadSmallRoll } from './smallRoll';
-
-function createAppState() {
-  const events = mitt();
-  let isActive = true;
-  return {
-    isActive: () => isActive,
-    waitUntilActive: async () => isActive || new Promise((resolve) => events.on('change', resolve)),
-    onChange(listener) {
-      events.on('change', listener);
-      return () => events.off('change', listener);
-    },
-    setActive(value) {
-      isActive = value;
-      events.emit('change', value);
-    },
-  };
-}
 
 /**
  * Returns `startCamera(settings, clientOptions)`, which starts a simulator and a production client
@@ -45,7 +27,7 @@ export function setUpSimulatedCameras() {
       onViolation: (violation) => violations.push(violation),
       ...settings,
     });
-    const appState = createAppState();
+    const appState = createFakeAppState();
     const camera = createCameraClient({
       openSocket: createConnection,
       address,
