@@ -45,6 +45,8 @@ export async function startBrowserSession() {
     page.setDefaultTimeout(ACTION_TIMEOUT_MS);
     const devTools = await page.context().newCDPSession(page);
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+    // Without this, saving a source file would reload the page in the middle of a run.
+    await page.routeWebSocket(/\/(hot|message)$/, () => {});
     if (loadRoll) await serveRoll(page, loadRoll);
     await runBeforeFirstRender(page, removeCameraDelays);
     if (prepare) await runBeforeFirstRender(page, prepare);
