@@ -1,6 +1,7 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import { createContext, useContext, useEffect, useMemo, useSyncExternalStore } from 'react';
+import { createContext, useContext, useEffect, useMemo } from 'react';
 
+import { useStoreValue } from '../hooks/useStoreValue';
 import { createImportQueue } from '../workflows/importQueue';
 import { useServices } from './ServicesContext';
 
@@ -15,7 +16,7 @@ function KeepAwake() {
 export function ImportsProvider({ children }) {
   const services = useServices();
   const queue = useMemo(() => createImportQueue(services), [services]);
-  const status = useSyncExternalStore(queue.subscribe, () => queue.getState().status);
+  const status = useStoreValue(queue, (state) => state.status);
 
   useEffect(() => queue.startObserving(), [queue]);
 
@@ -45,12 +46,10 @@ export function useImports() {
  * suspended or the camera disconnected), blocked (by the quota) or finished.
  */
 export function useImportQueue() {
-  const { subscribe, getState } = useContext(ImportsContext);
-  return useSyncExternalStore(subscribe, getState);
+  return useStoreValue(useContext(ImportsContext), (state) => state);
 }
 
 /** Returns the ImportJob of a camera photo, or undefined. Other jobs cause no re-render. */
 export function useImportJob(photoId) {
-  const { subscribe, getJob } = useContext(ImportsContext);
-  return useSyncExternalStore(subscribe, () => getJob(photoId));
+  return useStoreValue(useContext(ImportsContext), (state) => state.jobsById.get(photoId));
 }

@@ -1,5 +1,6 @@
-import { createContext, useContext, useEffect, useMemo, useSyncExternalStore } from 'react';
+import { createContext, useContext, useEffect, useMemo } from 'react';
 
+import { useStoreValue } from '../hooks/useStoreValue';
 import { createPhotoStore } from '../workflows/photoStore';
 import { useServices } from './ServicesContext';
 
@@ -8,7 +9,7 @@ const PhotosContext = createContext(null);
 export function PhotosProvider({ children }) {
   const services = useServices();
   const store = useMemo(() => createPhotoStore(services), [services]);
-  const error = useSyncExternalStore(store.subscribe, () => store.getState().error);
+  const error = useStoreValue(store, (state) => state.error);
 
   useEffect(() => store.startObserving(), [store]);
 
@@ -23,13 +24,13 @@ export function PhotosProvider({ children }) {
  * `failedThumbnailIds`, which `setThumbnailFailed(photoId)` adds to.
  */
 export function usePhotos() {
-  const { subscribe, getState, requestThumbnails, setThumbnailFailed } = useContext(PhotosContext);
-  const { photos, isLoading, failedThumbnailIds } = useSyncExternalStore(subscribe, getState);
+  const store = useContext(PhotosContext);
+  const { requestThumbnails, setThumbnailFailed } = store;
+  const { photos, isLoading, failedThumbnailIds } = useStoreValue(store, (state) => state);
   return { photos, isLoading, failedThumbnailIds, requestThumbnails, setThumbnailFailed };
 }
 
 /** Returns one Photo, or undefined if it has no record. Other photos cause no re-render. */
 export function usePhoto(photoId) {
-  const { subscribe, getState } = useContext(PhotosContext);
-  return useSyncExternalStore(subscribe, () => getState().photosById.get(photoId));
+  return useStoreValue(useContext(PhotosContext), (state) => state.photosById.get(photoId));
 }

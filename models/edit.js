@@ -1,6 +1,6 @@
 import { clamp } from '../utils/clamp';
 
-const EDIT_RANGES = {
+export const EDIT_RANGES = {
   focus: { min: 0, max: 1 },
   aperture: { min: 0, max: 1 },
   brightness: { min: -1, max: 1 },

@@ -4,26 +4,38 @@ import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
 
 import { getTemporaryPath } from '../models/paths';
-import { copyUriToPath, createFiles, readUriRange } from './files';
+import { AppError } from '../utils/AppError';
+import { copyFileToPath, createFiles, readFileRange } from './files';
 
 /** An iOS file, which the picker has cloned into the cache directory. */
 function openCachedFile({ uri, name, size }) {
+  const file = new File(uri);
   return {
     name,
     sizeBytes: size,
-    readRange: async (offset, length) => readUriRange(uri, offset, length),
+    readRange: (offset, length) => readFileRange(file, offset, length),
     async release() {
-      const file = new File(uri);
       if (file.exists) file.delete();
     },
   };
 }
 
-/** An Android document. Its provider may not support seeking, so the first read copies it. */
+/** An Android document. Opening it can wait for a download, so the first read copies it. */
 function openDocument({ uri, name, size }) {
   const files = createFiles();
+  const document = new File(uri);
+  const sizeBytes = size ?? document.size;
   const path = getTemporaryPath(randomUUID());
   let copying = null;
+
+  async function copyDocument() {
+    await copyFileToPath(document, path);
+    // The copy of a document that its provider serves through a pipe succeeds with no bytes.
+    const copiedBytes = await files.getSize(path);
+    if (copiedBytes !== sizeBytes) {
+      throw new AppError('fileUnreadable', `Copied ${copiedBytes} of ${sizeBytes} bytes of ${uri}`);
+    }
+  }
 
   function forgetFailedCopy(error) {
     copying = null;
@@ -32,9 +44,9 @@ function openDocument({ uri, name, size }) {
 
   return {
     name,
-    sizeBytes: size ?? new File(uri).size,
+    sizeBytes,
     async readRange(offset, length) {
-      copying ??= copyUriToPath(uri, path).catch(forgetFailedCopy);
+      copying ??= copyDocument().catch(forgetFailedCopy);
       await copying;
       return files.readRange(path, offset, length);
     },

@@ -5,24 +5,43 @@ import { AppError } from '../utils/AppError';
 const CACHE_PREFIX = 'cache/';
 // File systems refuse writes before the reported free space reaches zero.
 const RESERVED_BYTES = 16 * 1024 * 1024;
+const MAX_BLOCKING_MS = 16;
 
-function getUri(path) {
+let blockingMs = 0;
+
+/**
+ * Most of expo-file-system is synchronous, and promises alone do not return to the event loop. So
+ * that a copy or a mass deletion does not freeze the screen, this yields after MAX_BLOCKING_MS.
+ */
+async function runBlocking(task) {
+  const startMs = performance.now();
+  const result = task();
+  blockingMs += performance.now() - startMs;
+  if (blockingMs >= MAX_BLOCKING_MS) {
+    blockingMs = 0;
+    await new Promise((resolve) => setTimeout(resolve, 0));
+  }
+  return result;
+}
+
+function getSegments(path) {
   return path.startsWith(CACHE_PREFIX)
-    ? Paths.join(Paths.cache, path.slice(CACHE_PREFIX.length))
-    : Paths.join(Paths.document, path);
+    ? [Paths.cache, path.slice(CACHE_PREFIX.length)]
+    : [Paths.document, path];
 }
 
-function getFile(path) {
-  return new File(getUri(path));
-}
+const getFile = (path) => new File(...getSegments(path));
+const getDirectory = (path) => new Directory(...getSegments(path));
 
 function withHandle(file, mode, task) {
-  const handle = file.open(mode);
-  try {
-    return task(handle);
-  } finally {
-    handle.close();
-  }
+  return runBlocking(() => {
+    const handle = file.open(mode);
+    try {
+      return task(handle);
+    } finally {
+      handle.close();
+    }
+  });
 }
 
 /**
@@ -32,7 +51,7 @@ function withHandle(file, mode, task) {
 async function writeFile(path, byteCount, write) {
   const file = getFile(path);
   try {
-    file.parentDirectory.create({ intermediates: true, idempotent: true });
+    if (!file.exists) file.parentDirectory.create({ intermediates: true, idempotent: true });
     await write(file);
   } catch (cause) {
     if (Paths.availableDiskSpace >= byteCount + RESERVED_BYTES) throw cause;
@@ -45,22 +64,38 @@ async function writeFile(path, byteCount, write) {
 function writeThroughHandle(path, bytes, mode) {
   return writeFile(path, bytes.length, (file) => {
     if (!file.exists) file.create();
-    withHandle(file, mode, (handle) => handle.writeBytes(bytes));
+    return withHandle(file, mode, (handle) => handle.writeBytes(bytes));
   });
 }
 
-/** Reads `length` bytes at `offset` of a file URI, or fewer where the file ends first. */
-export function readUriRange(uri, offset, length) {
-  return withHandle(new File(uri), FileMode.ReadOnly, (handle) => {
+/** Reads `length` bytes at `offset` of a File, or fewer where it ends first. */
+export function readFileRange(file, offset, length) {
+  return withHandle(file, FileMode.ReadOnly, (handle) => {
     handle.offset = offset;
     return handle.readBytes(length);
   });
 }
 
-/** Copies a file or Android document URI to a relative path, off the JavaScript thread. */
-export function copyUriToPath(uri, toPath) {
-  const source = new File(uri);
+/** Copies a File, which may be an Android document, to a relative path on a native thread. */
+export function copyFileToPath(source, toPath) {
   return writeFile(toPath, source.size, (file) => source.copy(file, { overwrite: true }));
+}
+
+function removeEntry(path) {
+  const file = getFile(path);
+  const entry = file.exists ? file : getDirectory(path);
+  if (entry.exists) entry.delete();
+}
+
+function getFileSize(path) {
+  const file = getFile(path);
+  return file.exists ? file.size : null;
+}
+
+// Directory.list would create a native object and parse a URL for each of thousands of entries.
+function listNames(path) {
+  const directory = getDirectory(path);
+  return directory.exists ? directory.info().files : [];
 }
 
 /**
@@ -79,27 +114,16 @@ export function copyUriToPath(uri, toPath) {
 export function createFiles() {
   return {
     readBytes: async (path) => getFile(path).bytes(),
-    readRange: async (path, offset, length) => readUriRange(getUri(path), offset, length),
+    readRange: async (path, offset, length) => readFileRange(getFile(path), offset, length),
     writeBytes: (path, bytes) => writeThroughHandle(path, bytes, FileMode.Truncate),
     appendBytes: (path, bytes) => writeThroughHandle(path, bytes, FileMode.Append),
     move: (fromPath, toPath) =>
       writeFile(toPath, 0, (file) => getFile(fromPath).move(file, { overwrite: true })),
-    copy: async (fromPath, toPath) => copyUriToPath(getUri(fromPath), toPath),
-    async remove(path) {
-      const file = getFile(path);
-      const entry = file.exists ? file : new Directory(getUri(path));
-      if (entry.exists) entry.delete();
-    },
-    async getSize(path) {
-      const file = getFile(path);
-      return file.exists ? file.size : null;
-    },
-    async list(directoryPath) {
-      // Directory.list would create a native object and parse a URL for each of thousands of entries.
-      const directory = new Directory(getUri(directoryPath));
-      return directory.exists ? directory.info().files : [];
-    },
+    copy: async (fromPath, toPath) => copyFileToPath(getFile(fromPath), toPath),
+    remove: (path) => runBlocking(() => removeEntry(path)),
+    getSize: (path) => runBlocking(() => getFileSize(path)),
+    list: (directoryPath) => runBlocking(() => listNames(directoryPath)),
     getFreeBytes: async () => Paths.availableDiskSpace,
-    getUri,
+    getUri: (path) => getFile(path).uri,
   };
 }

@@ -52,6 +52,7 @@ export async function deletePhotos(services, photos) {
     const deletedPhotos = await commitDeletion(services, photoIds);
     await discardFiles(files, deletedPhotos.flatMap(getRemainingPaths));
   } finally {
-    await settlePendingDeletions(services);
+    // If this fails, the next launch repeats it.
+    await Promise.allSettled([settlePendingDeletions(services)]);
   }
 }

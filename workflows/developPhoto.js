@@ -10,12 +10,8 @@ import { discardFiles, writeFileAtomically } from './fileOperations';
 const TILE_SHORT_EDGE_PIXELS = 480;
 
 async function renderTile(services, photoId, signal) {
-  const renderer = await services.lightField.openRenderer({
-    // Developing a whole roll must not evict the photos that the user opened last.
-    storage: { ...(await createPhotoStorage(services, { id: photoId })), async writeCache() {} },
-    signal,
-    isBackground: true,
-  });
+  const storage = await createPhotoStorage(services, { id: photoId });
+  const renderer = await services.lightField.openRenderer({ storage, signal, isBackground: true });
   try {
     await renderer.refine();
     const edit =

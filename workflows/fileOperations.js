@@ -14,9 +14,9 @@ export async function openByteSource(files, path) {
   return { sizeBytes, readRange: (offset, length) => files.readRange(path, offset, length) };
 }
 
-/** Removes files that no record refers to. Never rejects: the next launch removes what remains. */
+/** Removes unreferenced files in order. Never rejects: the next launch removes what remains. */
 export async function discardFiles(files, paths) {
-  await Promise.allSettled(paths.filter(Boolean).map((path) => files.remove(path)));
+  for (const path of paths.filter(Boolean)) await Promise.allSettled([files.remove(path)]);
 }
 
 /** Calls `task` with a new temporary path, and removes whatever it leaves there. */

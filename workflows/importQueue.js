@@ -1,4 +1,5 @@
 import { getEntitlement } from '../database/entitlement';
+import { getPhoto } from '../database/photos';
 import {
   canRetryJob,
   createCameraJob,
@@ -32,7 +33,9 @@ export function createImportQueue(services) {
   let activeRun = null;
 
   function canRunJob(job) {
-    const isReachable = job.source === 'files' || job.cameraSerial === connectedSerial;
+    // The job in progress reconnects by itself.
+    const needsCamera = job.source === 'camera' && job.id !== activeRun?.jobId;
+    const isReachable = !needsCamera || job.cameraSerial === connectedSerial;
     return isReachable && !job.isBlocked && appState.isActive();
   }
 
@@ -61,17 +64,20 @@ export function createImportQueue(services) {
       const { photo, isDuplicate } = await (job.source === 'camera'
         ? importPhoto(services, { id: job.photoId }, { signal, onProgress })
         : importFileGroup(job, { signal, onProgress }));
+      // This query follows the photo store's, so screens see the photo before the finished job.
+      await getPhoto(database, photo.id);
       onProgress({ status: isDuplicate ? 'duplicate' : 'imported', photoId: photo.id });
     } catch (error) {
       if (!signal.aborted) handleJobError(job, error);
     }
     activeRun = null;
-    await releaseFiles(signal.aborted ? job.pickedFiles : getUnneededFiles(job.id));
+    await releaseUnneededFiles(job.pickedFiles);
   }
 
-  function getUnneededFiles(jobId) {
-    const job = jobList.getJob(jobId);
-    return job && isJobFinished(job) && !canRetryJob(job) ? job.pickedFiles : [];
+  function releaseUnneededFiles(pickedFiles) {
+    const openJobs = jobList.listJobs().filter((job) => !isJobFinished(job) || canRetryJob(job));
+    const neededFiles = new Set(openJobs.flatMap((job) => job.pickedFiles));
+    return releaseFiles(pickedFiles.filter((file) => !neededFiles.has(file)));
   }
 
   function handleJobError(job, error) {
@@ -151,6 +157,5 @@ export function createImportQueue(services) {
     };
   }
 
-  const { getState, subscribe, getPublishedJob } = jobList;
-  return { getState, subscribe, getJob: getPublishedJob, actions, startObserving };
+  return { getState: jobList.getState, subscribe: jobList.subscribe, actions, startObserving };
 }

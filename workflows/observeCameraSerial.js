@@ -1,11 +1,10 @@
 /**
- * Reports the serial of each camera that connects, and null when it disconnects. Returns the
- * function that unsubscribes.
+ * Reports the connected camera's serial, or null, now and after each change. Returns the function
+ * that unsubscribes.
  */
 export function observeCameraSerial(camera, listener) {
-  const subscriptions = [
-    camera.onConnect(({ serial }) => listener(serial)),
-    camera.onDisconnect(() => listener(null)),
-  ];
+  const reportSerial = () => listener(camera.getIdentity()?.serial ?? null);
+  const subscriptions = [camera.onConnect(reportSerial), camera.onDisconnect(reportSerial)];
+  reportSerial();
   return () => subscriptions.forEach((unsubscribe) => unsubscribe());
 }

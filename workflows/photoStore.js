@@ -1,8 +1,7 @@
 import { listPhotos, listPhotosById } from '../database/photos';
 import { compareNewestFirst } from '../models/photo';
+import { createStore } from '../utils/createStore';
 import { createThumbnailLoader } from './library/thumbnailLoader';
-import { createSerialRunner } from './serialRunner';
-import { createStateStore } from './stateStore';
 
 /** Replaces the records of `changedIds` with `changedPhotos`; an ID without one was removed. */
 function applyChanges(state, changedIds, changedPhotos) {
@@ -30,7 +29,7 @@ function applyChanges(state, changedIds, changedPhotos) {
  */
 export function createPhotoStore(services) {
   const { database } = services;
-  const { getState, subscribe, updateState } = createStateStore({
+  const { getState, subscribe, setState } = createStore({
     photos: [],
     photosById: new Map(),
     failedThumbnailIds: new Set(),
@@ -42,40 +41,31 @@ export function createPhotoStore(services) {
     subscribe,
     setThumbnailFailed,
   });
-  const changedIds = new Set();
 
-  const readChanges = createSerialRunner(async () => {
-    const photoIds = [...changedIds];
-    changedIds.clear();
+  // The database runs queries in order, so a change is applied before any later query resolves.
+  async function applyQuery(query, changedIds = []) {
     try {
-      const photos = await (getState().isLoading
-        ? listPhotos(database)
-        : listPhotosById(database, photoIds));
-      updateState({ ...applyChanges(getState(), photoIds, photos), isLoading: false });
+      const photos = await query;
+      setState({ ...applyChanges(getState(), changedIds, photos), isLoading: false });
     } catch (error) {
-      updateState({ error });
+      setState({ error });
     }
-  });
-
-  function handlePhotosChange(photoIds) {
-    photoIds.forEach((photoId) => changedIds.add(photoId));
-    readChanges();
   }
 
   /** Marks a photo that has no picture to show, until it gets one. */
   function setThumbnailFailed(photoId) {
     const { photosById, failedThumbnailIds } = getState();
     if (photosById.get(photoId)?.thumbPath || failedThumbnailIds.has(photoId)) return;
-    updateState({ failedThumbnailIds: new Set(failedThumbnailIds).add(photoId) });
+    setState({ failedThumbnailIds: new Set(failedThumbnailIds).add(photoId) });
   }
 
   /** Follows the database and the camera until the returned function is called. */
   function startObserving() {
     const subscriptions = [
-      database.subscribe('photos', handlePhotosChange),
+      database.subscribe('photos', (ids) => applyQuery(listPhotosById(database, ids), ids)),
       thumbnailLoader.startObserving(),
     ];
-    readChanges();
+    applyQuery(listPhotos(database));
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());
   }
 

@@ -1,5 +1,5 @@
 import { getJobFraction, getQueueStatus, isJobFinished } from '../../models/importJob';
-import { createStateStore } from '../stateStore';
+import { createStore } from '../../utils/createStore';
 import { createTimeEstimator } from './timeEstimator';
 
 const PROGRESS_INTERVAL_MS = 200;
@@ -11,9 +11,14 @@ const PROGRESS_INTERVAL_MS = 200;
  * @param {(job: ImportJob) => boolean} canRunJob Whether an unfinished job can make progress now.
  */
 export function createJobList(canRunJob) {
-  const store = createStateStore({ status: 'idle', jobs: [], fraction: 0, secondsLeft: null });
+  const store = createStore({
+    status: 'idle',
+    jobs: [],
+    jobsById: new Map(),
+    fraction: 0,
+    secondsLeft: null,
+  });
   const jobsById = new Map();
-  let publishedJobsById = new Map();
   let estimator = createTimeEstimator();
   let publishTimer = null;
 
@@ -23,13 +28,13 @@ export function createJobList(canRunJob) {
   function publishState() {
     clearTimeout(publishTimer);
     publishTimer = null;
-    publishedJobsById = new Map(jobsById);
     const jobs = listJobs();
     const status = getQueueStatus(jobs, Boolean(findRunnableJob()));
     const doneCount = jobs.reduce((total, job) => total + getJobFraction(job), 0);
-    store.updateState({
+    store.setState({
       status,
       jobs,
+      jobsById: new Map(jobsById),
       fraction: jobs.length > 0 ? doneCount / jobs.length : 0,
       secondsLeft: status === 'running' ? estimator.getSecondsLeft(jobs.length - doneCount) : null,
     });
@@ -63,7 +68,6 @@ export function createJobList(canRunJob) {
   return {
     getState: store.getState,
     subscribe: store.subscribe,
-    getPublishedJob: (jobId) => publishedJobsById.get(jobId),
     getJob: (jobId) => jobsById.get(jobId),
     setJob: (job) => jobsById.set(job.id, job),
     listJobs,

@@ -43,19 +43,18 @@ function findRawPair(otherFiles, metadataFiles) {
 
 /**
  * Splits one group, by content, into at least one argument for importFile. Processed and surplus
- * metadata files that accompany a photo, such as an Illum's small .LFP, are released and left out.
+ * metadata files that accompany a photo, such as an Illum's small .LFP, are left out.
  */
 export async function splitFileGroup({ lightField }, group) {
   if (group.length === 1) return [group];
   const filesByKind = { container: [], processed: [], metadata: [], other: [] };
   for (const file of group) filesByKind[await classifyFile(lightField, file)].push(file);
-  const { container, processed, metadata, other } = filesByKind;
+  const { container, metadata, other } = filesByKind;
 
   const rawPair = findRawPair(other, metadata);
   if (!rawPair && container.length === 0) return group.map((file) => [file]);
 
   const isUnpaired = (file) => !rawPair?.includes(file);
-  await releaseFiles([...processed, ...metadata].filter(isUnpaired));
   const singleFiles = [...container, ...other].filter(isUnpaired).map((file) => [file]);
   return rawPair ? [rawPair, ...singleFiles] : singleFiles;
 }

@@ -29,12 +29,6 @@ async function createImportedRecord(transaction, newPhoto, original) {
   });
 }
 
-// The sidecar goes first: without its original, it would read as a deleted free photo.
-async function discardUncommittedFiles(files, photo) {
-  await discardFiles(files, [getSidecarPath(photo.id)]);
-  await discardFiles(files, [photo.lfPath]);
-}
-
 /**
  * Moves a verified container from `temporaryPath` into the library. Deduplication, the quota, the
  * record and the counter share one transaction, so concurrent imports cannot exceed the limit.
@@ -60,7 +54,8 @@ export async function storeOriginal(services, temporaryPath, { newPhoto, info, s
       return { photo, isDuplicate: false };
     });
   } catch (error) {
-    if (photo) await discardUncommittedFiles(files, photo);
+    // The sidecar goes first: without its original, it would read as a deleted free photo.
+    if (photo) await discardFiles(files, [getSidecarPath(photo.id), photo.lfPath]);
     throw error;
   }
 }

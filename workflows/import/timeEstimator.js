@@ -19,7 +19,7 @@ export function createTimeEstimator() {
       }
       previousSample = sample;
     },
-    /** Excludes the time until the next sample, as between jobs or during a suspension. */
+    /** Excludes the time until the next sample, as between jobs or during a reconnection. */
     skipInterval() {
       previousSample = null;
     },
