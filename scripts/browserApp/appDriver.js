@@ -11,8 +11,8 @@ export function createAppDriver(page, language) {
   const t = createTranslator(findLanguage(language));
   const getControl = (role, key, values) =>
     page.getByRole(role, { name: t(key, values), exact: true }).last();
-  const waitForText = (key, values) =>
-    page.getByText(t(key, values), { exact: true }).filter({ visible: true }).first().waitFor();
+  const getText = (key, values) =>
+    page.getByText(t(key, values), { exact: true }).filter({ visible: true }).last();
 
   /** Runs `action` and returns the file that it saves to the photo library or shares. */
   async function captureSavedFile(action) {
@@ -28,17 +28,24 @@ export function createAppDriver(page, language) {
     );
   }
 
+  async function deleteOnCamera(photoName) {
+    const roll = await callControl('camera', 'getRoll');
+    await callControl('camera', 'deletePhoto', roll.find(({ name }) => name === photoName).id);
+  }
+
   return {
     page,
     t,
     ...recordPageEvents(page),
     getControl,
-    waitForText,
+    waitForText: (key, values) => getText(key, values).waitFor(),
+    pressText: (key, values) => getText(key, values).click(),
     captureSavedFile,
     pressButton: (key, values) => getControl('button', key, values).click(),
     selectOption: (key, values) => getControl('radio', key, values).click(),
     controlCamera: (methodName, value) => callControl('camera', methodName, value),
     controlStore: (methodName, value) => callControl('entitlements', methodName, value),
+    deleteOnCamera,
     configureCamera: (settings) => callControl('camera', 'configure', settings),
     configureDevice: (settings) =>
       page.evaluate((changes) => Object.assign(window.refocal.device, changes), settings),
@@ -47,12 +54,14 @@ export function createAppDriver(page, language) {
 
 function recordPageEvents(page) {
   const problems = [];
-  const requestUrls = [];
+  const requestedHosts = new Set();
   page.on('pageerror', (error) => problems.push(error.message));
   page.on('console', (message) => {
     if (['error', 'warning'].includes(message.type())) problems.push(message.text());
   });
-  page.on('request', (request) => requestUrls.push(request.url()));
-  page.on('websocket', (socket) => requestUrls.push(socket.url()));
-  return { problems, requestUrls };
+  page.on('request', (request) => {
+    const { host } = new URL(request.url());
+    if (host) requestedHosts.add(host);
+  });
+  return { problems, requestedHosts };
 }

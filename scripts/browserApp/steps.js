@@ -66,3 +66,38 @@ export async function tapPoint(locator, { x, y }) {
   const { width, height } = await locator.boundingBox();
   await locator.click({ position: { x: x * width, y: y * height } });
 }
+
+/** Imports one file through Import from Files. */
+export async function pickFile(app, name, bytes) {
+  const [chooser] = await Promise.all([
+    app.page.waitForEvent('filechooser'),
+    app.pressButton('gallery.importFromFiles'),
+  ]);
+  await chooser.setFiles({
+    name,
+    mimeType: 'application/octet-stream',
+    buffer: Buffer.from(bytes),
+  });
+}
+
+export function waitForProgress(app, minPercent) {
+  return app.page.waitForFunction(
+    (percent) =>
+      [...document.querySelectorAll('[role=progressbar]')].some(
+        (bar) => bar.ariaValueNow >= percent,
+      ),
+    minPercent,
+  );
+}
+
+/** `name` is a field of an Edit, such as 'focus'. */
+export function getSlider(app, name) {
+  return app.getControl('slider', `editor.${name}`);
+}
+
+/** Drags a slider's thumb to `fraction` of its width, from the left. */
+export async function setSlider(app, name, fraction) {
+  const track = app.page.getByTestId(`${name}-slider`);
+  const { width, height } = await track.boundingBox();
+  await track.dragTo(track, { targetPosition: { x: 1 + fraction * (width - 2), y: height / 2 } });
+}

@@ -1,0 +1,54 @@
+import {
+  connectCamera,
+  getTile,
+  getTiles,
+  goBack,
+  waitForFreeImports,
+} from '../../scripts/browserApp/steps';
+import { setUpApp } from './setUpApp';
+
+const SHUTTER_TIMEOUT_MS = 10_000;
+
+const openApp = setUpApp();
+
+test('check 1: a fresh install shows the empty message and 3 free imports', async () => {
+  const app = await openApp();
+
+  await waitForFreeImports(app, 3);
+  await app.waitForText('gallery.emptyTitle');
+
+  const text = await app.page.getByTestId('gallery').innerText();
+  expect(text).toMatch(/No photos yet\.\s+Join your camera's Wi-Fi and tap Connect\./);
+  expect(text).toContain('free imports left: 3/3');
+});
+
+test.each(['gen1', 'gen2'])(
+  'check 2: Connect shows 5 Camera tiles with thumbnails (%s)',
+  async (model) => {
+    const app = await openApp();
+    await app.configureCamera({ model });
+
+    await connectCamera(app);
+
+    const thumbnails = getTiles(app).locator('img');
+    await thumbnails.nth(4).waitFor();
+    await thumbnails.evaluateAll((images) => Promise.all(images.map((image) => image.decode())));
+    expect(await getTiles(app).allInnerTexts()).toEqual(
+      Array(5).fill(expect.stringMatching(/Camera$/)),
+    );
+  },
+);
+
+test('check 12: Shutter adds a Camera tile within 10 s', async () => {
+  const app = await openApp();
+  await connectCamera(app);
+  await app.pressButton('gallery.shutter');
+  await app.waitForText('shutter.ready');
+
+  await app.pressButton('shutter.button');
+  await goBack(app);
+
+  expect(await getTile(app, 'IMG_0006').innerText({ timeout: SHUTTER_TIMEOUT_MS })).toMatch(
+    /Camera$/,
+  );
+});

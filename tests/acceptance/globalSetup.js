@@ -1,0 +1,7 @@
+import { startDevServer } from '../../scripts/browserApp/devServer';
+
+/** Starts one development server for all test files, which find it through APP_URL. */
+export default async function startSharedServer() {
+  globalThis.devServer = await startDevServer();
+  process.env.APP_URL = globalThis.devServer.url;
+}
