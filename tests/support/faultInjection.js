@@ -7,7 +7,12 @@ const PARTIAL_WRITES = ['writeBytes', 'appendBytes'];
 const FILE_STEPS = [...PARTIAL_WRITES, 'copy', 'move', 'remove'];
 const FILE_READS = ['readBytes', 'readRange', 'getSize', 'list', 'getFreeBytes'];
 // These still work on a full disk. A move fails only if it is the step that finds the disk full.
-const STEPS_WITHOUT_ALLOCATION = ['remove', 'BEGIN IMMEDIATE', 'ROLLBACK'];
+const STEPS_WITHOUT_ALLOCATION = [
+  'remove',
+  'BEGIN IMMEDIATE',
+  'ROLLBACK',
+  'PRAGMA foreign_keys = ON',
+];
 
 /**
  * Wraps `files` and `sqlite`. After `arm(fault, stepIndex)`, the change with that index fails, and

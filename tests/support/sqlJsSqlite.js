@@ -35,7 +35,8 @@ function createConnection(database, isOpen) {
  * The `sqlite` service on sql.js. Like a new process, each `openDatabase()` invalidates the previous
  * connection and rolls back its open transaction.
  *
- * Tests also get the database `file`, with `readBytes()`, `writeBytes(bytes)` and `quarantinedFiles`.
+ * Tests also get the database `file`, with `readBytes()` and `writeBytes(bytes)`, and
+ * `freeMemory()`, since WebAssembly memory is not garbage-collected.
  */
 export async function createSqlJsSqlite() {
   sqlJsPromise ??= initSqlJs();
@@ -44,12 +45,7 @@ export async function createSqlJsSqlite() {
   let connection = null;
 
   const file = {
-    quarantinedFiles: [],
-    // export() closes and reopens the file.
-    readBytes() {
-      connection = null;
-      return database.export();
-    },
+    readBytes: () => database.export(),
     writeBytes(bytes) {
       connection = null;
       database.close();
@@ -59,15 +55,13 @@ export async function createSqlJsSqlite() {
 
   return {
     async openDatabase() {
-      file.readBytes();
       const newConnection = createConnection(database, () => connection === newConnection);
       connection = newConnection;
-      return connection;
+      await Promise.allSettled([newConnection.execAsync('ROLLBACK')]);
+      return newConnection;
     },
-    async quarantineDatabase() {
-      file.quarantinedFiles.push(file.readBytes());
-      file.writeBytes(new Uint8Array());
-    },
+    quarantineDatabase: async () => file.writeBytes(new Uint8Array()),
     file,
+    freeMemory: () => database.close(),
   };
 }

@@ -2,7 +2,7 @@ import { getPhoto } from '../../database/photos';
 import { importPhoto } from '../../workflows/importPhoto';
 import { createTestServices } from '../support/createTestServices';
 import { flushPromises } from '../support/flushPromises';
-import { connectAndSync, getFreeImportsUsed } from '../support/library';
+import { connectAndSync, getFreeImportsUsed, readCameraFile } from '../support/library';
 import { createSmallPhoto } from '../support/smallRoll';
 
 let services;
@@ -17,11 +17,6 @@ beforeEach(async () => {
 
 const configureCamera = (settings) => services.camera.controls.configure(settings);
 const getDownloadOffsets = () => downloadSpy.mock.calls.map(([, , , sink]) => sink.offset);
-
-async function readCameraFile() {
-  const roll = await services.camera.controls.getRoll();
-  return roll.find((entry) => entry.id === photo.cameraFileId).readBytes();
-}
 
 /** Starts an import and resolves once its download waits at 50 %. */
 async function startHeldImport(signal) {
@@ -43,7 +38,7 @@ describe('a successful import', () => {
     await importPhoto(services, photo);
 
     const storedBytes = await services.files.readBytes(`originals/${photo.id}.lfp`);
-    expect(Buffer.compare(storedBytes, await readCameraFile())).toBe(0);
+    expect(Buffer.compare(storedBytes, await readCameraFile(services, photo))).toBe(0);
   });
 
   test('records the photo as on the phone, with its develop parameters', async () => {

@@ -1,0 +1,241 @@
+import { deletePhotos } from '../../workflows/deletePhotos';
+import { createImportQueue } from '../../workflows/importQueue';
+import { createPhotoStore } from '../../workflows/photoStore';
+import { createTestServices } from '../support/createTestServices';
+import { flushPromises } from '../support/flushPromises';
+import { cachePro, connectAndSync, importRollPhotos } from '../support/library';
+
+let services;
+let queue;
+let stopObserving;
+let roll;
+
+beforeEach(async () => {
+  services = await createTestServices();
+  queue = createImportQueue(services);
+  stopObserving = queue.startObserving();
+  roll = await connectAndSync(services);
+});
+
+afterEach(() => {
+  stopObserving();
+  jest.useRealTimers();
+});
+
+const configureCamera = (settings) => services.camera.controls.configure(settings);
+
+function enqueuePhotos(photoCount) {
+  queue.actions.enqueuePhotos(roll.slice(0, photoCount));
+  return flushPromises();
+}
+
+async function expectQueue(expectedStatus, expectedJobStatuses) {
+  await flushPromises();
+  const { status, jobs } = queue.getState();
+  expect([status, jobs.map((job) => job.status)]).toEqual([expectedStatus, expectedJobStatuses]);
+}
+
+test('imports one photo at a time', async () => {
+  configureCamera({ holdAtFraction: 0.5 });
+
+  await enqueuePhotos(2);
+
+  await expectQueue('running', ['downloading', 'queued']);
+});
+
+test('takes a job through download, retry and verification', async () => {
+  const states = new Set();
+  queue.subscribe(({ status, jobs }) => states.add(`${status} ${jobs[0].status}`));
+  configureCamera({ dropAtFraction: 0.5, dropCount: 1 });
+
+  await enqueuePhotos(1);
+
+  expect([...states]).toEqual([
+    'running queued',
+    'running downloading',
+    'running retrying',
+    'running verifying',
+    'finished imported',
+  ]);
+});
+
+test('finishes a job only after the photo store shows the photo on the phone', async () => {
+  const photoStore = createPhotoStore(services);
+  photoStore.startObserving();
+  const photoStates = [];
+  queue.subscribe(({ status }) => {
+    if (status === 'finished') photoStates.push(photoStore.getState().photos[0].state);
+  });
+
+  await enqueuePhotos(1);
+
+  expect(photoStates).toEqual(['onPhone']);
+});
+
+test('downloads a photo once when it is enqueued twice', async () => {
+  const downloadSpy = jest.spyOn(services.camera, 'download');
+
+  await Promise.all([enqueuePhotos(1), enqueuePhotos(1)]);
+
+  expect(downloadSpy).toHaveBeenCalledTimes(1);
+});
+
+test('continues after a failed job', async () => {
+  await services.camera.controls.deletePhoto(roll[0].cameraFileId);
+
+  await enqueuePhotos(2);
+
+  expect(queue.getState().jobs).toMatchObject([
+    { status: 'failed', errorCode: 'photoNotOnCamera' },
+    { status: 'imported', errorCode: null },
+  ]);
+});
+
+test('retryFailed imports the failed photos again', async () => {
+  configureCamera({ corruptsDownload: true });
+  await enqueuePhotos(2);
+  configureCamera({ corruptsDownload: false });
+
+  queue.actions.retryFailed();
+
+  await expectQueue('finished', ['imported', 'imported']);
+});
+
+test('new jobs replace those of a finished queue', async () => {
+  await enqueuePhotos(2);
+
+  queue.actions.enqueuePhotos([roll[2]]);
+
+  await expectQueue('finished', ['imported']);
+});
+
+test('dismiss empties a finished queue', async () => {
+  await enqueuePhotos(1);
+
+  queue.actions.dismiss();
+
+  await expectQueue('idle', []);
+});
+
+describe('with a download in progress', () => {
+  beforeEach(async () => {
+    configureCamera({ holdAtFraction: 0.5 });
+    await enqueuePhotos(2);
+  });
+
+  test('cancelJob starts the next job', async () => {
+    queue.actions.cancelJob(roll[0].id);
+
+    await expectQueue('running', ['downloading']);
+  });
+
+  test('cancelAll leaves no job and no file', async () => {
+    queue.actions.cancelAll();
+
+    await expectQueue('idle', []);
+    expect(services.files.listAllPaths()).toEqual([]);
+  });
+
+  test('a photo that is cancelled and enqueued again at once is imported', async () => {
+    queue.actions.cancelAll();
+    queue.actions.enqueuePhotos([roll[0]]);
+    configureCamera({ holdAtFraction: null });
+
+    await expectQueue('finished', ['imported']);
+  });
+
+  test('a suspension pauses the queue until the app is active', async () => {
+    services.appState.setActive(false);
+    services.camera.controls.dropConnection();
+    await expectQueue('paused', ['retrying', 'queued']);
+
+    configureCamera({ holdAtFraction: null });
+    services.appState.setActive(true);
+
+    await expectQueue('finished', ['imported', 'imported']);
+  });
+});
+
+test('pauses the remaining jobs until a lost camera connects again', async () => {
+  configureCamera({ dropAtFraction: 0.5, dropCount: 2 });
+  await enqueuePhotos(2);
+  await expectQueue('paused', ['failed', 'queued']);
+
+  await services.camera.connect();
+
+  await expectQueue('finished', ['failed', 'imported']);
+});
+
+test('does not request a photo from another camera', async () => {
+  configureCamera({ serial: 'A999999999' });
+  await services.camera.connect();
+
+  await enqueuePhotos(1);
+
+  await expectQueue('paused', ['queued']);
+});
+
+describe('at the quota', () => {
+  const BLOCKED_STATUSES = ['imported', 'imported', 'imported', 'queued', 'queued'];
+
+  test('stops and keeps the remaining jobs', async () => {
+    await enqueuePhotos(5);
+
+    await expectQueue('blocked', BLOCKED_STATUSES);
+  });
+
+  test('stops again when resumed without Pro', async () => {
+    await enqueuePhotos(5);
+
+    queue.actions.resume();
+
+    await expectQueue('blocked', BLOCKED_STATUSES);
+  });
+
+  test('resumes by itself with Pro', async () => {
+    await enqueuePhotos(5);
+
+    await cachePro(services);
+
+    await expectQueue('finished', Array(5).fill('imported'));
+  });
+
+  test('imports a deleted free photo that is enqueued behind blocked jobs', async () => {
+    await deletePhotos(services, await importRollPhotos(services, 3));
+    queue.actions.enqueuePhotos([roll[4]]);
+    await flushPromises();
+
+    await enqueuePhotos(1);
+
+    await expectQueue('blocked', ['queued', 'imported']);
+  });
+});
+
+describe('progress', () => {
+  async function downloadForSeconds({ secondsPerPhoto, elapsedSeconds }) {
+    jest.useFakeTimers();
+    configureCamera({ bytesPerSecond: roll[0].sizeBytes / secondsPerPhoto });
+    await enqueuePhotos(3);
+    await jest.advanceTimersByTimeAsync(1000 * elapsedSeconds);
+  }
+
+  test('gives the fraction and the time left of the job and of the queue', async () => {
+    await downloadForSeconds({ secondsPerPhoto: 25, elapsedSeconds: 15.4 });
+
+    expect(queue.getState()).toMatchObject({
+      fraction: expect.closeTo(0.2),
+      secondsLeft: 60,
+      jobs: [{ secondsLeft: 10 }, {}, {}],
+    });
+  });
+
+  test('is published at most five times a second', async () => {
+    await downloadForSeconds({ secondsPerPhoto: 2, elapsedSeconds: 0 });
+    const listener = jest.fn();
+    queue.subscribe(listener);
+
+    await jest.advanceTimersByTimeAsync(1100);
+
+    expect(listener.mock.calls.length).toBeLessThanOrEqual(5);
+  });
+});
