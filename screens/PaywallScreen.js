@@ -22,10 +22,10 @@ const TALL_WINDOW_HEIGHT = 780;
 /** Above this font scale a fixed footer would cover the screen, so the offer scrolls instead. */
 const MAXIMUM_FOOTER_FONT_SCALE = 1.3;
 
-/** The mark shrinks so that the benefits stay visible beside a notice and on a small phone. */
-function getMarkSize(windowHeight, hasNotice) {
-  if (windowHeight < TALL_WINDOW_HEIGHT) return 0;
-  return hasNotice ? 56 : 120;
+/** Drops or shrinks what would not fit above the offer. */
+function getContentLayout(isCompact, hasNotice) {
+  if (hasNotice) return { markSize: 56, showsBenefits: !isCompact };
+  return { markSize: isCompact ? 0 : 120, showsBenefits: true };
 }
 
 function getNotice(t, { result, runningAction, priceStatus, plan }) {
@@ -67,6 +67,8 @@ export default function PaywallScreen({ navigation, route }) {
   const isLoadingPrice = priceStatus === 'loading';
   const isPurchasing = runningAction === 'purchase';
   const hasFooter = fontScale <= MAXIMUM_FOOTER_FONT_SCALE;
+  const isCompact = height < TALL_WINDOW_HEIGHT || !hasFooter;
+  const { markSize, showsBenefits } = getContentLayout(isCompact, notice !== null);
 
   const offer = (
     <View style={styles.offer}>
@@ -87,17 +89,15 @@ export default function PaywallScreen({ navigation, route }) {
   );
 
   return (
-    <ScreenLayout footer={hasFooter && offer}>
-      <PaywallHeading
-        reason={route.params.reason}
-        markSize={getMarkSize(height, notice !== null)}
-      />
-      <BenefitList />
+    <ScreenLayout footer={hasFooter && offer} contentStyle={styles.content}>
+      <PaywallHeading reason={route.params.reason} markSize={markSize} />
+      {showsBenefits && <BenefitList />}
       {!hasFooter && offer}
     </ScreenLayout>
   );
 }
 
 const styles = StyleSheet.create({
+  content: { justifyContent: 'center' },
   offer: { gap: spacing.sm },
 });

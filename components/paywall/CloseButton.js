@@ -7,12 +7,11 @@ import IconButton from '../IconButton';
 export default function CloseButton() {
   const { t } = useLanguage();
   const navigation = useNavigation();
-  return (
-    <IconButton
-      icon="close"
-      size={26}
-      label={t('common.close')}
-      onPress={() => navigation.goBack()}
-    />
-  );
+
+  function handleClose() {
+    // The second tap of a double tap would also close the screen below.
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  return <IconButton icon="close" size={26} label={t('common.close')} onPress={handleClose} />;
 }

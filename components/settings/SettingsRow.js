@@ -19,12 +19,14 @@ export default function SettingsRow({
 }) {
   return (
     <List.Item
+      // Screen readers would announce an item without onPress as disabled.
+      accessible={Boolean(onPress)}
       role={onPress && 'button'}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       left={() => icon && <Icon name={icon} color={color ?? 'secondaryText'} />}
       title={() => (
-        <View style={styles.texts}>
+        <View accessible={!onPress} style={styles.texts}>
           <Text color={color}>{title}</Text>
           {value && (
             <Text variant="footnote" color="secondaryText">

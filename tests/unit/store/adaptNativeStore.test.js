@@ -90,6 +90,19 @@ test('prefers an entitled subscription to a suspended one', async () => {
   });
 });
 
+test('concurrent purchases share one purchase sheet', async () => {
+  await Promise.all([entitlements.purchase(), entitlements.purchase()]);
+
+  expect(nativeStore.purchaseSubscription).toHaveBeenCalledTimes(1);
+});
+
+test('a purchase can follow a cancelled one', async () => {
+  nativeStore.purchaseSubscription.mockRejectedValueOnce(createStoreError('cancelled'));
+  await entitlements.purchase();
+
+  expect(await entitlements.purchase()).toMatchObject({ status: 'entitled' });
+});
+
 test('verifies when the purchase is already owned', async () => {
   nativeStore.purchaseSubscription.mockRejectedValue(createStoreError('alreadyOwned'));
   mockSubscriptions([{}]);
