@@ -1,4 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { ScreenStackItem } from 'react-native-screens';
 
 import App from '../../App';
 import { createUnopenedServices } from './createTestServices';
@@ -36,4 +37,17 @@ export async function openEditor() {
   fireEvent.press(tile);
   await layOutPicture();
   await screen.findByRole('button', { name: 'Export Photo', disabled: false });
+}
+
+/** Goes from Gallery through Connect, and waits until Gallery is back. */
+export async function connectCamera() {
+  await pressControl('Connect');
+  await pressControl('Connect');
+  await screen.findByTestId('gallery');
+}
+
+/** Pops the top screen as the native header's back button does. */
+export function goBack() {
+  const topScreen = screen.UNSAFE_getAllByType(ScreenStackItem).at(-1);
+  fireEvent(topScreen, 'dismissed', { nativeEvent: { dismissCount: 1 } });
 }
