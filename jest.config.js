@@ -33,7 +33,11 @@ module.exports = {
     createPhoneProject('ios'),
     createPhoneProject('android'),
     createNodeProject('pixel'),
-    createNodeProject('acceptance'),
+    {
+      ...createNodeProject('acceptance'),
+      globalSetup: '<rootDir>/tests/acceptance/globalSetup.js',
+      globalTeardown: '<rootDir>/tests/acceptance/globalTeardown.js',
+    },
     createNodeProject('samples'),
     createNodeProject('native'),
   ],
