@@ -8,9 +8,9 @@ const MS_PER_SECOND = 1000;
 function startTicker(onTick) {
   let previousTimeMs;
   let requestId = requestAnimationFrame(function tick(timeMs) {
-    requestId = requestAnimationFrame(tick);
     onTick((timeMs - (previousTimeMs ?? timeMs)) / MS_PER_SECOND);
     previousTimeMs = timeMs;
+    requestId = requestAnimationFrame(tick);
   });
   return () => cancelAnimationFrame(requestId);
 }
@@ -37,7 +37,7 @@ export function useAnimationPreview(
     const animation = { renderer, edit, options };
     if (!canRenderAnimation(options)) {
       phaseRef.current = 0;
-      drawFrame(getStillFrame(animation), { isInteractive: false });
+      drawFrame(getStillFrame(animation));
       return undefined;
     }
 

@@ -7,6 +7,7 @@ import PlayButton from '../components/animate/PlayButton';
 import PreviewOverlay from '../components/animate/PreviewOverlay';
 import RenderControls from '../components/animate/RenderControls';
 import RenderProgress from '../components/animate/RenderProgress';
+import FatalError from '../components/FatalError';
 import PhotoSurface from '../components/PhotoSurface';
 import ScreenFooter from '../components/ScreenFooter';
 import { usePhoto } from '../contexts/PhotosContext';
@@ -21,20 +22,22 @@ export default function AnimateScreen({ route }) {
   const { photoId, edit } = route.params;
   const photo = usePhoto(photoId);
   const photoRenderer = usePhotoRenderer(photo);
-  const { renderer, waitForRenderer, surfaceProps, errorCode: openErrorCode } = photoRenderer;
+  const { renderer, waitForRenderer, surfaceProps, errorCode, retry } = photoRenderer;
   const [options, setOption] = useAnimationOptions(photo);
   const [isPlaying, setIsPlaying] = usePlayback();
   const render = useAnimationRender({ photo, edit, options, waitForRenderer });
   const isRendering = render.status === 'rendering';
   const isDone = render.status === 'done';
-  const isEditable = !isRendering && !isDone && !openErrorCode;
+  const isEditable = !isRendering && !isDone;
   useAnimationPreview(photoRenderer, { edit, options, isPlaying: isPlaying && isEditable });
+
+  if (errorCode && !isDone) return <FatalError code={errorCode} onRetry={retry} />;
 
   // The options stay mounted under the result, so Edit returns without developing the photo again.
   return (
     <View style={styles.screen}>
       <View aria-hidden={isDone} style={styles.screen}>
-        <PictureFrame aspectRatio={photo.info.width / photo.info.height} style={styles.preview}>
+        <PictureFrame aspectRatio={photo.info.width / photo.info.height}>
           {(size) => (
             <>
               <PhotoSurface {...surfaceProps} />
@@ -58,8 +61,7 @@ export default function AnimateScreen({ route }) {
             <RenderControls
               options={options}
               motionProblem={findMotionProblem({ renderer, edit, options })}
-              errorCode={openErrorCode ?? render.errorCode}
-              isDisabled={!isEditable}
+              errorCode={render.errorCode}
               onRender={render.start}
             />
           )}
@@ -78,6 +80,4 @@ export default function AnimateScreen({ route }) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  // On a short screen the options scroll instead of taking more of the picture's height.
-  preview: { minHeight: '34%' },
 });

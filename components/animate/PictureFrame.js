@@ -1,38 +1,24 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing } from '../../theme';
-import DirectionView from '../DirectionView';
+import FittedPicture from '../FittedPicture';
 
-/** Centres the largest box of `aspectRatio` that fits, and calls `children` with its size. */
-export default function PictureFrame({ aspectRatio, style, children }) {
-  const [bounds, setBounds] = useState(null);
-  const width = bounds && Math.min(bounds.width, bounds.height * aspectRatio);
-  const size = { width, height: width / aspectRatio };
+/** A FittedPicture with rounded corners, inside the screen's margins. */
+export default function PictureFrame({ aspectRatio, children }) {
   return (
-    <View
-      testID="pictureBounds"
-      style={[styles.bounds, style]}
-      onLayout={(event) => setBounds(event.nativeEvent.layout)}
-    >
-      {width > 0 && (
-        <DirectionView direction="ltr" style={[styles.frame, size]}>
-          {children(size)}
-        </DirectionView>
-      )}
+    <View style={styles.bounds}>
+      <FittedPicture aspectRatio={aspectRatio}>
+        {(size) => <View style={styles.frame}>{children(size)}</View>}
+      </FittedPicture>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bounds: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    marginHorizontal: spacing.screen,
-  },
+  // On a short screen the options scroll instead of taking more of the picture's height.
+  bounds: { flex: 1, minHeight: '34%', marginHorizontal: spacing.screen },
   frame: {
-    position: 'absolute',
+    flex: 1,
     overflow: 'hidden',
     borderRadius: radii.control,
     backgroundColor: colors.surface,

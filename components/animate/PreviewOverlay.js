@@ -58,12 +58,12 @@ export default function PreviewOverlay({ size, options, isDisabled, onChange }) 
   }
 
   const tap = Gesture.Tap()
-    .withTestId('rackTap')
+    .withTestId('rack-tap')
     .runOnJS(true)
     .enabled(pointCount > 0 && !isDisabled)
     .onStart(({ x, y }) => handlePoint({ x: x / size.width, y: y / size.height }));
   const pan = Gesture.Pan()
-    .withTestId('cropPan')
+    .withTestId('crop-pan')
     .runOnJS(true)
     .enabled(isCropped && !isDisabled)
     .activeOffsetX([-PAN_ACTIVATION_POINTS, PAN_ACTIVATION_POINTS])

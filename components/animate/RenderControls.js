@@ -35,13 +35,7 @@ function StatusLine({ options, motionProblem }) {
 }
 
 /** The Render button, under a summary of the output or the reason why it cannot be rendered. */
-export default function RenderControls({
-  options,
-  motionProblem,
-  errorCode,
-  isDisabled,
-  onRender,
-}) {
+export default function RenderControls({ options, motionProblem, errorCode, onRender }) {
   const { t } = useLanguage();
   return (
     <>
@@ -52,7 +46,7 @@ export default function RenderControls({
       )}
       <Button
         label={t('animate.render')}
-        isDisabled={isDisabled || !canRenderAnimation(options)}
+        isDisabled={!canRenderAnimation(options)}
         onPress={onRender}
       />
     </>

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useLanguage } from '../../contexts/LanguageContext';
 import Button from '../Button';
+import CancelButton from '../CancelButton';
 import Dialog from '../Dialog';
 import ProgressBar from '../ProgressBar';
 import Text from '../Text';
@@ -54,7 +55,7 @@ export default function RenderProgress({ fraction, onCancel }) {
         </View>
         <ProgressBar fraction={fraction} label={t('animate.rendering')} />
       </View>
-      <Button variant="secondary" label={t('common.cancel')} onPress={onCancel} />
+      <CancelButton onPress={onCancel} />
       <LeaveConfirmation />
     </>
   );
