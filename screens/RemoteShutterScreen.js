@@ -20,8 +20,9 @@ import { translateError } from '../utils/translateError';
 
 const SHUTTER_SIZES = { tall: 132, short: 96 };
 
-function ShutterErrorNotice({ error }) {
+function ShutterNotice({ isConnected, error }) {
   const { t } = useLanguage();
+  if (!isConnected) return <Notice title={t('shutter.disconnected')} />;
   const { title, message } = translateError(t, error.code);
   return <Notice tone="error" title={title} message={error.cameraMessage ?? message} />;
 }
@@ -59,7 +60,7 @@ export default function RemoteShutterScreen({ navigation }) {
     navigation.navigate(isOnPhone(photo) ? 'Editor' : 'CameraPhotoDetail', { photoId: photo.id });
   }
 
-  const notice = shot.error && <ShutterErrorNotice error={shot.error} />;
+  const hasNotice = !isConnected || shot.status === 'failed';
   const footer = (
     <>
       <ShutterButton
@@ -69,33 +70,35 @@ export default function RemoteShutterScreen({ navigation }) {
         onPress={handleShutterPress}
       />
       <View style={styles.status}>
-        <Text variant="footnote" color="secondaryText" isCentered>
-          {isConnected
-            ? t(isWaiting ? 'shutter.waiting' : 'shutter.ready')
-            : t('shutter.disconnected')}
-        </Text>
+        {isConnected ? (
+          <Text variant="footnote" color="secondaryText" isCentered>
+            {t(isWaiting ? 'shutter.waiting' : 'shutter.ready')}
+          </Text>
+        ) : (
+          <Button label={t('connect.connect')} onPress={handleConnect} />
+        )}
       </View>
-      {!isConnected && <Button label={t('connect.connect')} onPress={handleConnect} />}
     </>
   );
 
   return (
     <ScreenLayout footer={footer}>
       <ConnectionPill showsModel style={styles.pill} />
-      {isShortScreen && notice}
-      {/* The key resets the selection to each new photo. */}
-      <RecentPhotos
-        key={takenFileIds.length}
-        serial={serial}
-        takenFileIds={takenFileIds}
-        onOpenPhoto={handleOpenPhoto}
-      />
-      {!isShortScreen && notice}
+      {!(hasNotice && isShortScreen) && (
+        <RecentPhotos
+          key={takenFileIds.length} // Resets the selection to each new photo.
+          serial={serial}
+          takenFileIds={takenFileIds}
+          showsStrip={!hasNotice}
+          onOpenPhoto={handleOpenPhoto}
+        />
+      )}
+      {hasNotice && <ShutterNotice isConnected={isConnected} error={shot.error} />}
     </ScreenLayout>
   );
 }
 
 const styles = StyleSheet.create({
   pill: { alignSelf: 'center' },
-  status: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  status: { minHeight: sizes.button, justifyContent: 'center' },
 });

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useReduceMotion } from '../../hooks/useReduceMotion';
 import { colors, radii, spacing } from '../../theme';
 import Icon from '../Icon';
@@ -11,6 +12,7 @@ const STEP_INTERVAL_MS = 160;
 /** A phone and a camera joined by dots, whose highlight travels while `isBusy`. */
 export default function LinkIllustration({ isBusy, isConnected }) {
   const isAnimated = !useReduceMotion() && isBusy;
+  const isShortScreen = useIsShortScreen();
   const [step, setStep] = useState(0);
 
   useEffect(() => {
@@ -23,7 +25,7 @@ export default function LinkIllustration({ isBusy, isConnected }) {
   const shift = isAnimated ? step : 0;
   const backgroundColor = isConnected ? colors.success : colors.accent;
   return (
-    <View aria-hidden style={styles.row}>
+    <View aria-hidden style={[styles.row, !isShortScreen && styles.padded]}>
       <View style={styles.device}>
         <Icon name="phone-portrait-outline" size={46} />
       </View>
@@ -46,8 +48,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 10,
-    paddingVertical: spacing.xxl,
   },
+  padded: { paddingVertical: spacing.xxl },
   device: {
     width: 88,
     height: 88,

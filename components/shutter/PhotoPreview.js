@@ -39,7 +39,7 @@ export default function PhotoPreview({ photo, size, isLatest, hasFailed, onPress
         <View style={styles.captionArea}>
           <Pill isOverlay>
             <Text variant="caption" maxFontSizeMultiplier={1.3} style={styles.caption}>
-              {isLatest ? t('shutter.lastPhoto', { time }) : time}
+              {isLatest && isToday(capturedAt) ? t('shutter.lastPhoto', { time }) : time}
             </Text>
           </Pill>
         </View>

@@ -1,12 +1,10 @@
 import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { useLanguage } from '../../contexts/LanguageContext';
 import { usePhotos } from '../../contexts/PhotosContext';
-import { colors, radii, spacing } from '../../theme';
-import Thumbnail from '../Thumbnail';
-import Touchable from '../Touchable';
+import { spacing } from '../../theme';
 import PhotoPreview from './PhotoPreview';
+import PhotoStrip from './PhotoStrip';
 
 const RECENT_PHOTO_COUNT = 4;
 const PREVIEW_HEIGHT_FRACTION = 1 / 3;
@@ -21,8 +19,7 @@ function selectRecentPhotos(photos, serial, takenFileIds) {
 }
 
 /** The newest photos of camera `serial`. `takenFileIds` lists this screen's shots, oldest first. */
-export default function RecentPhotos({ serial, takenFileIds, onOpenPhoto }) {
-  const { t, format } = useLanguage();
+export default function RecentPhotos({ serial, takenFileIds, showsStrip, onOpenPhoto }) {
   const { height } = useWindowDimensions();
   const { photos, requestThumbnails, failedThumbnailIds } = usePhotos();
   const [selectedId, setSelectedId] = useState(null);
@@ -45,32 +42,18 @@ export default function RecentPhotos({ serial, takenFileIds, onOpenPhoto }) {
         hasFailed={failedThumbnailIds.has(selectedPhoto?.id)}
         onPress={() => onOpenPhoto(selectedPhoto)}
       />
-      <View role="radiogroup" style={styles.strip}>
-        {recentPhotos.map((photo) => (
-          <Touchable
-            key={photo.id}
-            role="radio"
-            aria-checked={photo === selectedPhoto}
-            aria-label={t('shutter.photoLabel', { time: format.dateTime(photo.capturedAt) })}
-            onPress={() => setSelectedId(photo.id)}
-            style={[styles.option, photo === selectedPhoto && styles.selectedOption]}
-          >
-            <Thumbnail
-              photo={photo}
-              hasFailed={failedThumbnailIds.has(photo.id)}
-              style={styles.thumbnail}
-            />
-          </Touchable>
-        ))}
-      </View>
+      {showsStrip && (
+        <PhotoStrip
+          photos={recentPhotos}
+          selectedPhoto={selectedPhoto}
+          failedThumbnailIds={failedThumbnailIds}
+          onSelect={(photo) => setSelectedId(photo.id)}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   container: { alignItems: 'center', gap: spacing.md },
-  strip: { flexDirection: 'row' },
-  option: { padding: 2, borderWidth: 2, borderColor: 'transparent', borderRadius: radii.card },
-  selectedOption: { borderColor: colors.accent },
-  thumbnail: { width: 56, height: 56, borderRadius: radii.control },
 });
