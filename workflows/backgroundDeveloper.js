@@ -1,4 +1,5 @@
 import { listStaleTiles } from '../database/photos';
+import { combineSubscriptions } from './combineSubscriptions';
 import { developPhoto } from './developPhoto';
 import { createSerialRunner } from './serialRunner';
 
@@ -31,18 +32,20 @@ export function createBackgroundDeveloper(services, onFailure) {
     requestDevelopment();
   });
 
+  function cancelDevelopment() {
+    controller.abort();
+    controller = null;
+  }
+
   /** Uses the GPU until the returned function is called, which cancels the photo in progress. */
   function startDeveloping() {
     controller = new AbortController();
-    const subscriptions = ['photos', 'edits'].map((table) =>
-      database.subscribe(table, requestDevelopment),
-    );
     requestDevelopment();
-    return () => {
-      subscriptions.forEach((unsubscribe) => unsubscribe());
-      controller.abort();
-      controller = null;
-    };
+    return combineSubscriptions([
+      database.subscribe('photos', requestDevelopment),
+      database.subscribe('edits', requestDevelopment),
+      cancelDevelopment,
+    ]);
   }
 
   return { startDeveloping };

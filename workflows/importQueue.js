@@ -8,12 +8,12 @@ import {
   QUEUED_JOB_FIELDS,
 } from '../models/importJob';
 import { isProActive } from '../models/quota';
+import { combineSubscriptions } from './combineSubscriptions';
 import { assertNotCancelled } from './import/importChecks';
 import { createJobList } from './import/jobList';
 import { groupFilesByName, releaseFiles, splitFileGroup } from './import/pickedFiles';
 import { importFile } from './importFile';
 import { importPhoto } from './importPhoto';
-import { observeCameraSerial } from './observeCameraSerial';
 import { createSerialRunner } from './serialRunner';
 
 /**
@@ -29,13 +29,12 @@ export function createImportQueue(services) {
       await runJob(job);
     }
   });
-  let connectedSerial = null;
   let activeRun = null;
 
   function canRunJob(job) {
     // The job in progress reconnects by itself.
     const needsCamera = job.source === 'camera' && job.id !== activeRun?.jobId;
-    const isReachable = !needsCamera || job.cameraSerial === connectedSerial;
+    const isReachable = !needsCamera || job.cameraSerial === camera.getIdentity()?.serial;
     return isReachable && !job.isBlocked && appState.isActive();
   }
 
@@ -71,6 +70,7 @@ export function createImportQueue(services) {
       if (!signal.aborted) handleJobError(job, error);
     }
     activeRun = null;
+    jobList.publishState();
     await releaseUnneededFiles(job.pickedFiles);
   }
 
@@ -85,9 +85,11 @@ export function createImportQueue(services) {
       updateJobs((other) => !isJobFinished(other), { ...QUEUED_JOB_FIELDS, isBlocked: true });
       // A purchase may have completed since the quota was checked.
       resumeIfPro();
+    } else if (error.code === 'cancelled') {
+      // The user disconnected the camera, so the job waits for the next connection.
+      jobList.updateJob(job.id, QUEUED_JOB_FIELDS);
     } else {
-      const errorCode = error.code ?? 'unexpected';
-      updateJobs(({ id }) => id === job.id, { status: 'failed', errorCode, secondsLeft: null });
+      jobList.updateJob(job.id, { status: 'failed', errorCode: error.code ?? 'unexpected' });
     }
   }
 
@@ -126,11 +128,6 @@ export function createImportQueue(services) {
     if (entitlement && isProActive(entitlement, Date.now())) resume();
   }
 
-  function handleCameraChange(serial) {
-    connectedSerial = serial;
-    continueQueue();
-  }
-
   const actions = {
     enqueuePhotos: (photos) => enqueueJobs(photos.map(createCameraJob)),
     enqueueFiles(pickedFiles) {
@@ -146,15 +143,13 @@ export function createImportQueue(services) {
 
   /** Follows the camera, the app's state and the entitlement until the returned function is called. */
   function startObserving() {
-    const subscriptions = [
-      observeCameraSerial(camera, handleCameraChange),
+    return combineSubscriptions([
+      camera.onConnect(continueQueue),
+      camera.onDisconnect(continueQueue),
       appState.onChange(continueQueue),
       database.subscribe('entitlement', resumeIfPro),
-    ];
-    return () => {
-      subscriptions.forEach((unsubscribe) => unsubscribe());
-      actions.cancelAll();
-    };
+      actions.cancelAll,
+    ]);
   }
 
   return { getState: jobList.getState, subscribe: jobList.subscribe, actions, startObserving };

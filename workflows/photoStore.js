@@ -1,6 +1,7 @@
 import { listPhotos, listPhotosById } from '../database/photos';
 import { compareNewestFirst } from '../models/photo';
 import { createStore } from '../utils/createStore';
+import { combineSubscriptions } from './combineSubscriptions';
 import { createThumbnailLoader } from './library/thumbnailLoader';
 
 /** Replaces the records of `changedIds` with `changedPhotos`; an ID without one was removed. */
@@ -61,12 +62,11 @@ export function createPhotoStore(services) {
 
   /** Follows the database and the camera until the returned function is called. */
   function startObserving() {
-    const subscriptions = [
+    applyQuery(listPhotos(database));
+    return combineSubscriptions([
       database.subscribe('photos', (ids) => applyQuery(listPhotosById(database, ids), ids)),
       thumbnailLoader.startObserving(),
-    ];
-    applyQuery(listPhotos(database));
-    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+    ]);
   }
 
   const { requestThumbnails } = thumbnailLoader;

@@ -116,6 +116,7 @@ describe('a lost link', () => {
   test('is not resumed from another camera', async () => {
     const { importing } = await startHeldImport();
 
+    services.camera.controls.dropConnection();
     configureCamera({ serial: 'A999999999', holdAtFraction: null });
 
     await expectFailureWithoutTrace(importing, 'photoNotOnCamera');

@@ -1,4 +1,5 @@
 import { AppError } from '../../utils/AppError';
+import { combineSubscriptions } from '../combineSubscriptions';
 import { assertNotCancelled, ensureFreeSpace } from './importChecks';
 
 const RETRY_COUNT = 1;
@@ -32,22 +33,35 @@ async function downloadRemainder(services, photo, path, { signal, onProgress }) 
   );
 }
 
-/** The system closes a suspended app's sockets, so such a failure does not use the retry. */
+/** Records the two causes of a lost link that are not the link's fault, until `unsubscribe()`. */
+function observeInterruptions({ appState, camera }) {
+  const interruptions = { wasSuspended: false, wasDisconnectedByUser: false };
+  const unsubscribe = combineSubscriptions([
+    appState.onChange((isActive) => {
+      interruptions.wasSuspended ||= !isActive;
+    }),
+    camera.onDisconnect((error) => {
+      interruptions.wasDisconnectedByUser ||= !error;
+    }),
+  ]);
+  return { interruptions, unsubscribe };
+}
+
 async function downloadWithRetry(services, photo, path, options) {
-  const { appState, camera } = services;
   let retriesLeft = RETRY_COUNT;
   for (let attemptIndex = 0; ; attemptIndex += 1) {
-    await appState.waitUntilActive();
+    await services.appState.waitUntilActive();
     assertNotCancelled(options.signal);
-    let wasSuspended = false;
-    const unsubscribe = appState.onChange((isActive) => {
-      wasSuspended ||= !isActive;
-    });
+    const { interruptions, unsubscribe } = observeInterruptions(services);
     try {
-      if (attemptIndex > 0) await reconnectCamera(camera, photo);
+      if (attemptIndex > 0) await reconnectCamera(services.camera, photo);
       return await downloadRemainder(services, photo, path, options);
     } catch (error) {
-      if (!wasSuspended) retriesLeft -= 1;
+      if (interruptions.wasDisconnectedByUser) {
+        throw new AppError('cancelled', 'disconnect() cancelled the download', { cause: error });
+      }
+      // The system closes a suspended app's sockets, so that failure does not use the retry.
+      if (!interruptions.wasSuspended) retriesLeft -= 1;
       if (!LINK_ERROR_CODES.includes(error.code) || retriesLeft < 0) throw error;
       options.onProgress({ status: 'retrying' });
     } finally {

@@ -1,7 +1,7 @@
 import { listPhotosById, savePhotos } from '../../database/photos';
 import { getThumbnailPath } from '../../models/paths';
+import { combineSubscriptions } from '../combineSubscriptions';
 import { discardFiles } from '../fileOperations';
-import { observeCameraSerial } from '../observeCameraSerial';
 import { createSerialRunner } from '../serialRunner';
 
 // Each commit re-renders the gallery, so thumbnails that are off screen are committed together.
@@ -32,17 +32,19 @@ function commitThumbnails(database, pathsById) {
  * @param photoStore Supplies the photos, and records failures with `setThumbnailFailed`.
  */
 export function createThumbnailLoader(services, photoStore) {
+  const { camera, database, files } = services;
   const attemptedIds = new Set();
   const uncommittedPaths = new Map();
   let visibleIds = [];
-  let connectedSerial = null;
+  let isEnabled = false;
 
   function needsThumbnail(photo) {
-    const isReachable = photo?.isOnRoll && photo.cameraSerial === connectedSerial;
+    const isReachable = photo?.isOnRoll && photo.cameraSerial === camera.getIdentity()?.serial;
     return isReachable && !photo.thumbPath && !attemptedIds.has(photo.id);
   }
 
   function findNextPhoto() {
+    if (!isEnabled) return null;
     const { photos, photosById } = photoStore.getState();
     const visiblePhotos = visibleIds.map((photoId) => photosById.get(photoId));
     return visiblePhotos.find(needsThumbnail) ?? photos.find(needsThumbnail);
@@ -53,7 +55,7 @@ export function createThumbnailLoader(services, photoStore) {
     try {
       uncommittedPaths.set(photo.id, await downloadThumbnail(services, photo));
     } catch {
-      if (connectedSerial) photoStore.setThumbnailFailed(photo.id);
+      if (camera.getIdentity()) photoStore.setThumbnailFailed(photo.id);
     }
   }
 
@@ -61,10 +63,10 @@ export function createThumbnailLoader(services, photoStore) {
     const pathsById = new Map(uncommittedPaths);
     uncommittedPaths.clear();
     try {
-      await commitThumbnails(services.database, pathsById);
+      await commitThumbnails(database, pathsById);
     } catch {
       pathsById.forEach((path, photoId) => photoStore.setThumbnailFailed(photoId));
-      await discardFiles(services.files, [...pathsById.values()]);
+      await discardFiles(files, [...pathsById.values()]);
     }
   }
 
@@ -77,26 +79,28 @@ export function createThumbnailLoader(services, photoStore) {
     if (uncommittedPaths.size > 0) await commitBatch();
   });
 
-  function handleCameraChange(serial) {
-    connectedSerial = serial;
+  function handleConnect() {
     attemptedIds.clear();
     loadThumbnails();
   }
 
-  return {
-    requestThumbnails(photoIds) {
-      visibleIds = photoIds;
-    },
-    /** Loads thumbnails until the returned function is called. */
-    startObserving() {
-      const subscriptions = [
-        observeCameraSerial(services.camera, handleCameraChange),
-        photoStore.subscribe(loadThumbnails),
-      ];
-      return () => {
-        subscriptions.forEach((unsubscribe) => unsubscribe());
-        connectedSerial = null;
-      };
-    },
-  };
+  function stopLoading() {
+    isEnabled = false;
+  }
+
+  /** Loads thumbnails until the returned function is called. */
+  function startObserving() {
+    isEnabled = true;
+    return combineSubscriptions([
+      camera.onConnect(handleConnect),
+      photoStore.subscribe(loadThumbnails),
+      stopLoading,
+    ]);
+  }
+
+  function requestThumbnails(photoIds) {
+    visibleIds = photoIds;
+  }
+
+  return { requestThumbnails, startObserving };
 }
