@@ -1,5 +1,3 @@
-const FINISHED_STATUSES = ['imported', 'duplicate', 'failed'];
-
 // These describe a picked file's content, so a second attempt would fail in the same way.
 const REFUSED_FILE_CODES = [
   'alteredFile',
@@ -61,8 +59,12 @@ export function createFileJob(id, pickedFiles) {
   };
 }
 
+export function hasJobSucceeded(job) {
+  return job?.status === 'imported' || job?.status === 'duplicate';
+}
+
 export function isJobFinished(job) {
-  return FINISHED_STATUSES.includes(job.status);
+  return hasJobSucceeded(job) || job.status === 'failed';
 }
 
 export function canRetryJob(job) {

@@ -47,7 +47,7 @@ export async function deletePhotos(services, photos) {
   const { files } = services;
   const photoIds = photos.map((photo) => photo.id);
   // On a full disk, this frees the space that the transaction needs.
-  await discardFiles(files, photos.filter(isOnPhone).flatMap(getRebuildablePaths));
+  await discardFiles(files, photos.flatMap(getRebuildablePaths));
   try {
     const deletedPhotos = await commitDeletion(services, photoIds);
     await discardFiles(files, deletedPhotos.flatMap(getRemainingPaths));

@@ -1,12 +1,14 @@
 import { getEntitlement } from '../database/entitlement';
-import { getPhoto } from '../database/photos';
+import { getPhoto, listPhotosById } from '../database/photos';
 import {
   canRetryJob,
   createCameraJob,
   createFileJob,
+  hasJobSucceeded,
   isJobFinished,
   QUEUED_JOB_FIELDS,
 } from '../models/importJob';
+import { isOnPhone } from '../models/photo';
 import { isProActive } from '../models/quota';
 import { combineSubscriptions } from './combineSubscriptions';
 import { assertNotCancelled } from './import/importChecks';
@@ -128,6 +130,15 @@ export function createImportQueue(services) {
     if (entitlement && isProActive(entitlement, Date.now())) resume();
   }
 
+  /** A job that still read as imported would hide the Import button of a deleted photo. */
+  async function removeJobsOfDeletedPhotos(changedIds) {
+    const importedIds = changedIds.filter((photoId) => hasJobSucceeded(jobList.getJob(photoId)));
+    if (importedIds.length === 0) return;
+    const photos = await listPhotosById(database, importedIds).catch(() => []);
+    const deletedIds = new Set(photos.filter((photo) => !isOnPhone(photo)).map(({ id }) => id));
+    removeJobs((job) => deletedIds.has(job.id) && hasJobSucceeded(job));
+  }
+
   const actions = {
     enqueuePhotos: (photos) => enqueueJobs(photos.map(createCameraJob)),
     enqueueFiles(pickedFiles) {
@@ -148,6 +159,7 @@ export function createImportQueue(services) {
       camera.onDisconnect(continueQueue),
       appState.onChange(continueQueue),
       database.subscribe('entitlement', resumeIfPro),
+      database.subscribe('photos', removeJobsOfDeletedPhotos),
       actions.cancelAll,
     ]);
   }

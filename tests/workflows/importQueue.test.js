@@ -109,6 +109,14 @@ test('new jobs replace those of a finished queue', async () => {
   await expectQueue('finished', ['imported']);
 });
 
+test('forgets the job of an imported photo that is deleted', async () => {
+  await enqueuePhotos(1);
+
+  await deletePhotos(services, [roll[0]]);
+
+  await expectQueue('idle', []);
+});
+
 test('dismiss empties a finished queue', async () => {
   await enqueuePhotos(1);
 
