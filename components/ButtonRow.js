@@ -14,5 +14,6 @@ export default function ButtonRow({ children }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.sm },
-  cell: { flexGrow: 1, maxWidth: '100%' },
+  // The minimum makes short labels equally wide and keeps a row to two buttons.
+  cell: { flexGrow: 1, minWidth: '42%', maxWidth: '100%' },
 });

@@ -19,6 +19,7 @@ export default function PermissionDialog({ onShare, onClose }) {
       actions={[
         <Button key="share" variant="raised" label={t('common.share')} onPress={onShare} />,
         <Button key="settings" label={t('common.openSettings')} onPress={handleOpenSettings} />,
+        <Button key="cancel" variant="plain" label={t('common.cancel')} onPress={onClose} />,
       ]}
       onDismiss={onClose}
     />

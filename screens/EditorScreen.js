@@ -7,6 +7,7 @@ import ButtonRow from '../components/ButtonRow';
 import EditorControls from '../components/editor/EditorControls';
 import EditorHeaderActions from '../components/editor/EditorHeaderActions';
 import EditorPicture from '../components/editor/EditorPicture';
+import GestureHint from '../components/editor/GestureHint';
 import InfoSheet from '../components/editor/InfoSheet';
 import FatalError from '../components/FatalError';
 import FittedPicture from '../components/FittedPicture';
@@ -52,7 +53,7 @@ function Editor({ photo }) {
     navigation.navigate('Animate', { photoId: photo.id, edit: getEdit(store.getState()) });
 
   return (
-    <View style={styles.screen}>
+    <View style={styles.fill}>
       {errorCode ? (
         <FatalError code={errorCode} onRetry={retry}>
           <Button
@@ -63,16 +64,19 @@ function Editor({ photo }) {
         </FatalError>
       ) : (
         <>
-          <FittedPicture aspectRatio={photo.info.width / photo.info.height}>
-            {(size) => (
-              <EditorPicture
-                store={store}
-                renderer={renderer}
-                surfaceProps={surfaceProps}
-                size={size}
-              />
-            )}
-          </FittedPicture>
+          <View style={styles.fill}>
+            <FittedPicture aspectRatio={photo.info.width / photo.info.height}>
+              {(size) => (
+                <EditorPicture
+                  store={store}
+                  renderer={renderer}
+                  surfaceProps={surfaceProps}
+                  size={size}
+                />
+              )}
+            </FittedPicture>
+            <GestureHint store={store} isEnabled={isReady} />
+          </View>
           <EditorControls store={store} renderer={renderer} />
           <ScreenFooter>
             <ButtonRow>
@@ -112,5 +116,5 @@ export default function EditorScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1 },
+  fill: { flex: 1 },
 });

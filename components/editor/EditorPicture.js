@@ -9,7 +9,6 @@ import { playLightHaptic } from '../../utils/haptics';
 import PhotoSurface from '../PhotoSurface';
 import { createPictureGesture } from './createPictureGesture';
 import FocusRing from './FocusRing';
-import GestureHint from './GestureHint';
 import PictureOverlays from './PictureOverlays';
 
 /** The live picture and its gestures. `renderer` is null until the photo can be edited. */
@@ -49,7 +48,6 @@ export default function EditorPicture({ store, renderer, surfaceProps, size }) {
       </GestureDetector>
       {tapPosition && <FocusRing position={tapPosition} size={size} />}
       <PictureOverlays store={store} isReady={isReady} />
-      <GestureHint store={store} isEnabled={isReady} />
     </View>
   );
 }

@@ -3,8 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useLanguage } from '../../contexts/LanguageContext';
 import { useFirstUseHint } from '../../hooks/useFirstUseHint';
-import { colors, radii, spacing } from '../../theme';
-import DirectionView from '../DirectionView';
+import { colors, radii, sizes, spacing } from '../../theme';
 import Icon from '../Icon';
 import IconButton from '../IconButton';
 import Text from '../Text';
@@ -18,7 +17,7 @@ const GESTURES = [
 
 /** Lists the picture's gestures on first use, until it is closed or the user makes an edit. */
 export default function GestureHint({ store, isEnabled }) {
-  const { t, direction } = useLanguage();
+  const { t } = useLanguage();
   const [isVisible, dismissHint] = useFirstUseHint(isEnabled);
 
   useEffect(() => {
@@ -31,40 +30,47 @@ export default function GestureHint({ store, isEnabled }) {
 
   if (!isVisible || !isEnabled) return null;
   return (
-    <DirectionView direction={direction} style={styles.hint}>
-      <View style={styles.gestures}>
-        {GESTURES.map(({ name, icon }) => (
-          <View key={name} style={styles.gesture}>
-            <Icon name={icon} size={18} color="accent" />
-            <Text variant="caption" maxFontSizeMultiplier={1.3} style={styles.label}>
-              {t(`editor.hint.${name}`)}
-            </Text>
-          </View>
-        ))}
-      </View>
-      <IconButton icon="close" size={20} label={t('editor.hint.dismiss')} onPress={dismissHint} />
-    </DirectionView>
+    <View style={styles.hint}>
+      {GESTURES.map(({ name, icon }) => (
+        <View key={name} style={styles.gesture}>
+          <Icon name={icon} size={20} color="accent" />
+          <Text variant="badge" isCentered>
+            {t(`editor.hint.${name}`)}
+          </Text>
+        </View>
+      ))}
+      <IconButton
+        icon="close"
+        size={20}
+        label={t('editor.hint.dismiss')}
+        style={styles.close}
+        onPress={dismissHint}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   hint: {
     position: 'absolute',
-    bottom: spacing.md,
-    maxWidth: '94%',
+    top: spacing.sm,
+    width: '96%',
+    maxWidth: sizes.maxContentWidth,
     alignSelf: 'center',
     flexDirection: 'row',
+    paddingVertical: spacing.md,
+    paddingStart: spacing.xs,
     borderRadius: radii.card,
-    backgroundColor: colors.overlay,
+    backgroundColor: colors.raisedSurface,
+    boxShadow: `0 4px 16px ${colors.scrim}`,
     pointerEvents: 'box-none',
   },
-  gestures: {
-    flexShrink: 1,
-    gap: spacing.sm,
-    paddingVertical: spacing.lg,
-    paddingStart: spacing.lg,
+  gesture: {
+    flex: 1,
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: 2,
     pointerEvents: 'none',
   },
-  gesture: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  label: { flexShrink: 1 },
+  close: { alignSelf: 'center' },
 });
