@@ -19,6 +19,7 @@ const OFFSETS = [0, 1, 2, 3].flatMap((ring) =>
 );
 const SCENE = {
   sensorFrame: { model: 'gen1', orientation: 1 },
+  depthSummary: { focusRange: { min: 0.4, max: 0.6 } },
   views: { offsets: OFFSETS, width: 379, height: 379, pixelsPerLambda: 0.115 },
 };
 
