@@ -33,7 +33,6 @@ export function ImportsProvider({ children }) {
  *
  * - `enqueuePhotos(photos)` and `enqueueFiles(pickedFiles)`; a photo that is already queued is ignored
  * - `cancelJob(jobId)` removes one job in any state, and `cancelAll()` every unfinished one
- * - `resume()` checks the quota again for blocked jobs; Pro resumes them without it
  * - `retryFailed()` queues the jobs that `canRetryJob` accepts again
  * - `dismiss()` removes the finished jobs
  */
@@ -43,7 +42,8 @@ export function useImports() {
 
 /**
  * Returns `{ status, jobs, fraction, secondsLeft }`. `status` is idle, running, paused (the app is
- * suspended or the camera disconnected), blocked (by the quota) or finished.
+ * suspended or the camera disconnected), blocked (by the quota) or finished. A paused or blocked
+ * queue resumes by itself.
  */
 export function useImportQueue() {
   return useStoreValue(useContext(ImportsContext), (state) => state);

@@ -119,15 +119,12 @@ export function createImportQueue(services) {
     continueQueue();
   }
 
-  function resume() {
-    updateJobs((job) => job.isBlocked, { isBlocked: false });
-  }
-
   async function resumeIfPro() {
     if (!jobList.listJobs().some((job) => job.isBlocked)) return;
-    // If the query fails, the queue stays blocked until resume() is called.
+    // If the query fails, the queue stays blocked until the entitlement's next change.
     const entitlement = await getEntitlement(database).catch(() => null);
-    if (entitlement && isProActive(entitlement, Date.now())) resume();
+    if (!entitlement || !isProActive(entitlement, Date.now())) return;
+    updateJobs((job) => job.isBlocked, { isBlocked: false });
   }
 
   /** A job that still read as imported would hide the Import button of a deleted photo. */
@@ -147,7 +144,6 @@ export function createImportQueue(services) {
     },
     cancelJob: (jobId) => removeJobs((job) => job.id === jobId),
     cancelAll: () => removeJobs((job) => !isJobFinished(job)),
-    resume,
     retryFailed: () => updateJobs(canRetryJob, QUEUED_JOB_FIELDS),
     dismiss: () => removeJobs(isJobFinished),
   };

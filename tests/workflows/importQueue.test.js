@@ -198,10 +198,10 @@ describe('at the quota', () => {
     await expectQueue('blocked', BLOCKED_STATUSES);
   });
 
-  test('stops again when resumed without Pro', async () => {
+  test('stops again when a blocked photo is enqueued again', async () => {
     await enqueuePhotos(5);
 
-    queue.actions.resume();
+    queue.actions.enqueuePhotos([roll[3]]);
 
     await expectQueue('blocked', BLOCKED_STATUSES);
   });

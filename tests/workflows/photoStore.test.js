@@ -102,6 +102,16 @@ describe('camera thumbnails', () => {
     expect(results.map((rows) => rows.length)).toEqual([70, 1, 1, 32, 32, 4]);
   });
 
+  test('that are downloaded appear once visible, although the next download is waiting', async () => {
+    thumbSpy.mockResolvedValueOnce({ bytes: Uint8Array.of(1), extension: 'png' });
+    configureCamera({ heldCalls: ['getThumb'] });
+    const [photo] = await connectAndSettle();
+
+    store.requestThumbnails([photo.id]);
+
+    expect((await getSettledPhotos())[0].thumbPath).toMatch(/\.png$/);
+  });
+
   test('that fail are marked and not requested again', async () => {
     configureCamera({ failsThumbnails: true });
 

@@ -59,6 +59,8 @@ export function createThumbnailLoader(services, photoStore) {
     }
   }
 
+  const isBatchVisible = () => visibleIds.some((photoId) => uncommittedPaths.has(photoId));
+
   async function commitBatch() {
     const pathsById = new Map(uncommittedPaths);
     uncommittedPaths.clear();
@@ -73,8 +75,7 @@ export function createThumbnailLoader(services, photoStore) {
   const loadThumbnails = createSerialRunner(async () => {
     for (let photo = findNextPhoto(); photo; photo = findNextPhoto()) {
       await loadThumbnail(photo);
-      const isVisible = visibleIds.some((photoId) => uncommittedPaths.has(photoId));
-      if (isVisible || uncommittedPaths.size >= OFFSCREEN_BATCH_SIZE) await commitBatch();
+      if (isBatchVisible() || uncommittedPaths.size >= OFFSCREEN_BATCH_SIZE) await commitBatch();
     }
     if (uncommittedPaths.size > 0) await commitBatch();
   });
@@ -100,6 +101,8 @@ export function createThumbnailLoader(services, photoStore) {
 
   function requestThumbnails(photoIds) {
     visibleIds = photoIds;
+    // An import can delay the next thumbnail, and with it the batch, by minutes.
+    if (isBatchVisible()) commitBatch();
   }
 
   return { requestThumbnails, startObserving };
