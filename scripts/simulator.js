@@ -1,7 +1,8 @@
 import { parseArgs } from 'node:util';
 
-import { loadGeneratedRoll } from '../dev/roll/generatedRoll';
+import { createSensor } from '../dev/scenes/sensor';
 import { startSimulator } from '../dev/simulator';
+import { createSmallPhoto, loadSmallRoll } from '../tests/support/smallRoll';
 
 const USAGE = 'Usage: npm run simulator -- [--port N] [--model gen1|gen2] [--bytes-per-second N]';
 const OPTIONS = {
@@ -30,18 +31,30 @@ function parseSettings({ port, model, 'bytes-per-second': rate }) {
   };
 }
 
+/**
+ * The test scene on full-size sensors, generated on first request. The preview's ray-traced scenes
+ * would take longer to generate than a client waits for a reply.
+ */
+async function loadFullSizeRoll(model, options) {
+  const { width, height } = createSensor(model);
+  return (await loadSmallRoll(model, options)).map(({ id, capturedAt, readThumb }, index) => {
+    let photo = null;
+    async function readBytes() {
+      photo ??= createSmallPhoto(model, { index, pictureId: id, sensor: { width, height } });
+      return photo.containerBytes;
+    }
+    return { id, capturedAt, readThumb, readBytes };
+  });
+}
+
 async function runSimulator() {
   const { values } = parseArgs({ options: OPTIONS });
   if (values.help) return console.log(USAGE);
   const settings = parseSettings(values);
 
-  // A photo that is generated on request would exceed a client's reply timeout.
-  console.log('Preparing photos; the first start generates and caches them.');
-  await Promise.all((await loadGeneratedRoll(settings.model)).map((photo) => photo.readSha1()));
-
   const { address } = await startSimulator({
     ...settings,
-    loadRoll: loadGeneratedRoll,
+    loadRoll: loadFullSizeRoll,
     onViolation: (message) => console.error(`Refused request: ${message}`),
   });
   const { host, commandPort, eventPort } = address;

@@ -1,13 +1,13 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 
+import { SERIALS } from '../scenes/writeLytroFile';
 import { loadCard } from './card';
 import { serveCommands } from './commandSocket';
 import { encodeEvent } from './contents';
 
 const HOST = '127.0.0.1';
 const HEARTBEAT_INTERVAL_MS = 100;
-const SERIALS = { gen1: 'A500000001', gen2: 'B5500000002' };
 const DISCONNECT_ERROR_CODES = ['ECONNRESET', 'EPIPE', 'ABORT_ERR', 'ERR_STREAM_PREMATURE_CLOSE'];
 
 const DEFAULT_SETTINGS = {
@@ -31,7 +31,7 @@ const DEFAULT_SETTINGS = {
 
 async function startServer(port, handleSocket) {
   const sockets = new Set();
-  const server = createServer({ noDelay: true }, (socket) => {
+  const server = createServer({ noDelay: true, allowHalfOpen: true }, (socket) => {
     sockets.add(socket);
     socket.on('close', () => sockets.delete(socket));
     socket.on('error', ignoreDisconnect);
