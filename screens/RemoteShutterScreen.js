@@ -14,7 +14,7 @@ import { useLanguage } from '../contexts/LanguageContext';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useIsShortScreen } from '../hooks/useIsShortScreen';
 import { isOnPhone } from '../models/photo';
-import { sizes } from '../theme';
+import { sizes, spacing } from '../theme';
 import { playLightHaptic } from '../utils/haptics';
 import { translateError } from '../utils/translateError';
 
@@ -100,5 +100,5 @@ export default function RemoteShutterScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   pill: { alignSelf: 'center' },
-  status: { minHeight: sizes.button, justifyContent: 'center' },
+  status: { minHeight: sizes.button, marginTop: spacing.sm, justifyContent: 'center' },
 });
