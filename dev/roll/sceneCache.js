@@ -1,6 +1,5 @@
 import { once } from 'node:events';
 import { existsSync, mkdirSync } from 'node:fs';
-import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { Worker } from 'node:worker_threads';
 
@@ -10,9 +9,11 @@ import { buildSync } from 'esbuild';
 import { computeSha1 } from '../scenes/container';
 
 const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
-const MAX_WORKER_COUNT = 3;
+const MAX_WORKER_COUNT = 2;
+// An import waits for its photo, whereas scenes are rendered ahead of need.
+const JOB_PRIORITIES = { exposePhoto: 1, renderScene: 0 };
 
-const workerSemaphore = new Semaphore(Math.min(MAX_WORKER_COUNT, availableParallelism()));
+const workerSemaphore = new Semaphore(MAX_WORKER_COUNT);
 const jobsByPath = new Map();
 
 const workerSource = buildSync({
@@ -40,7 +41,11 @@ export async function ensureCachedFile(fileName, jobName, parameters) {
   const outputPath = getCachePath(fileName);
   if (!jobsByPath.has(outputPath) && !existsSync(outputPath)) {
     const job = workerSemaphore
-      .runExclusive(() => runWorker({ jobName, outputPath, parameters }))
+      .runExclusive(
+        () => runWorker({ jobName, outputPath, parameters }),
+        1,
+        JOB_PRIORITIES[jobName],
+      )
       .finally(() => jobsByPath.delete(outputPath));
     jobsByPath.set(outputPath, job);
   }

@@ -1,3 +1,6 @@
+// A gen1 picture needs this much gain beyond the bias that it records.
+const GEN1_BASELINE_STOPS = 1.3;
+
 function createChannelValues([r, g, b]) {
   return { r, gr: g, gb: g, b };
 }
@@ -59,8 +62,7 @@ function createGen1Metadata(sensor, capture) {
         applied: {},
         whiteBalanceGain: createChannelValues(sensor.wbGains),
       },
-      // This model records one stop less than the gain that its pictures need.
-      modulationExposureBias: capture.exposureStops - 1,
+      modulationExposureBias: capture.exposureStops - GEN1_BASELINE_STOPS,
     },
     devices: {
       clock: { zuluTime: capture.capturedAt },

@@ -5,13 +5,12 @@ import { getLambda, INFINITY_LAMBDA } from './rayTracer/renderLayers';
 import { createSrgbImage } from './srgb';
 
 // The sensor is underexposed, like a real one, so that highlights stay bright when they blur.
-const EXPOSURE_STOPS = 1.5;
-const MAX_RADIANCE = 2 ** EXPOSURE_STOPS;
+const MAX_RADIANCE = 3;
+const EXPOSURE_STOPS = 1.9;
 const NOISE_LEVEL = 0.006;
-const THUMBNAIL_HEIGHT = 400;
-const THUMBNAIL_VIEW_COUNT = 24;
-const APERTURE_RADIUS_PITCHES = 0.33;
-const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
+const THUMBNAIL_HEIGHT = 384;
+const VIEW_COUNT_BY_RING = [4, 11, 18];
+const APERTURE_RADIUS_PITCHES = 0.36;
 
 /** Returns the options of `writeLytroFile` that describe a photograph of `scene`. */
 export function describeCapture({ camera, capture }) {
@@ -29,19 +28,28 @@ export function exposeLayeredImage(image, sensor, noiseSeed) {
   return exposeSensor(sensor, createLayerSampler(image, sensor), options);
 }
 
+/** Like a camera's own preview: exposed, with deeper shadows and a shoulder in the highlights. */
+function applyToneCurve(radiance) {
+  const exposed = (Math.max(0, radiance) / MAX_RADIANCE) * 2 ** EXPOSURE_STOPS;
+  return Math.tanh(1.25 * exposed ** 1.2);
+}
+
+function listViews(apertureRadius) {
+  return VIEW_COUNT_BY_RING.flatMap((viewCount, ring) =>
+    Array.from({ length: viewCount }, (_, index) => {
+      const radius = (apertureRadius * (ring + 0.6)) / VIEW_COUNT_BY_RING.length;
+      const angle = (2 * Math.PI * index) / viewCount;
+      return { u: radius * Math.cos(angle), v: radius * Math.sin(angle) };
+    }),
+  );
+}
+
 /** Returns a JPEG of `image` as `sensor` frames it, focused on the subject of `scene`. */
 export function renderThumbnail(image, sensor, scene) {
   const sampleRadiance = createLayerSampler(image, sensor);
   const { captureLambda } = describeCapture(scene);
   const step = sensor.height / THUMBNAIL_HEIGHT;
-  const views = Array.from({ length: THUMBNAIL_VIEW_COUNT }, (_, index) => {
-    const fraction = Math.sqrt((index + 0.5) / THUMBNAIL_VIEW_COUNT);
-    const radius = fraction * APERTURE_RADIUS_PITCHES * sensor.pitchPixels;
-    return {
-      u: radius * Math.cos(index * GOLDEN_ANGLE),
-      v: radius * Math.sin(index * GOLDEN_ANGLE),
-    };
-  });
+  const views = listViews(APERTURE_RADIUS_PITCHES * sensor.pitchPixels);
 
   function getColor(x, y) {
     const mean = [0, 0, 0];
@@ -56,7 +64,7 @@ export function renderThumbnail(image, sensor, scene) {
         mean[channel] += Math.min(color[channel], MAX_RADIANCE) / views.length;
       }
     }
-    return mean;
+    return mean.map(applyToneCurve);
   }
 
   const width = Math.round(sensor.width / step);

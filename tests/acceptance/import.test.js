@@ -59,7 +59,7 @@ test('check 4: a fourth import opens the Paywall with the price and starts no do
 
   await startImport(app, 'IMG_0004');
 
-  await app.page.getByText('$19.99').waitFor();
+  await app.page.getByText('€19.99').waitFor();
   expect(await app.page.evaluate(() => window.downloadCount)).toBe(3);
 });
 

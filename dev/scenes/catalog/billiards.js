@@ -73,7 +73,10 @@ function createBall(number, x, z, rotation) {
 
 function getClothColor({ position: [x, y, z] }) {
   const nap = 0.72 + 0.4 * getNoise(x * 11, y * 11, z * 4) + 0.2 * getFractalNoise(x, 0, z * 0.6);
-  return scale([0.004, 0.2, 0.27], nap);
+  return scale(
+    [0.005, 0.13, 0.3],
+    nap * (0.5 + 0.5 * smoothstep(34, 5, Math.hypot(x, 0.5 * z - 6))),
+  );
 }
 
 function createTable() {
@@ -123,7 +126,7 @@ function createBottle(position, random) {
 }
 
 function createBar(random) {
-  const shelfHeights = [-22, 14];
+  const shelfHeights = [-14, 19];
   function getWallColor({ local: [x, y] }) {
     const row = Math.round(y / 6);
     const column = Math.round(x / 18 + row / 2);
@@ -136,7 +139,7 @@ function createBar(random) {
     );
     return scale([0.36, 0.11, 0.03], tone * (0.05 + glow));
   }
-  const lights = { sag: 13, count: 9, radius: 0.85, color: [7, 3.2, 0.8] };
+  const lights = { sag: 13, count: 9, radius: 0.9 };
   return [
     createPart(createWall(700, 400, 430), { color: getWallColor, isEmissive: true }),
     shelfHeights.map((height) => [
@@ -147,17 +150,17 @@ function createBar(random) {
           : createBottle([10.5 * index - 175 + 2 * random(), height, 414], random),
       ),
     ]),
-    createLightString({ ...lights, start: [-75, 32, 170], end: [12, 38, 220] }, random),
-    createLightString({ ...lights, start: [12, 38, 220], end: [95, 26, 230] }, random),
+    createLightString({ ...lights, start: [-75, 28, 170], end: [12, 34, 220] }, random),
+    createLightString({ ...lights, start: [12, 34, 220], end: [95, 26, 230] }, random),
   ];
 }
 
 function createModel() {
   return [
     transformModel(createTable(), { rotation: [0, 9, 0] }),
-    createBall(8, -1.9, 0, [17, -9, 9]),
-    createBall(3, 4.7, 10, [20, 24, -14]),
-    createBall(9, -9.3, 19, [12, -20, 32]),
+    createBall(8, -1.5, 0, [17, -9, 9]),
+    createBall(3, 5.3, 10, [20, 24, -14]),
+    createBall(9, -8.7, 19, [12, -20, 32]),
     createBall(0, 1.8, 36),
     createBall(5, 14.2, 26, [10, 40, 20]),
     createBall(6, 13, 55, [30, -20, 0]),
@@ -173,11 +176,11 @@ export const BILLIARDS = {
   name: 'billiards',
   capture: { capturedAt: '2026-10-16T20:51:33.000Z', iso: 400, shutterSeconds: 1 / 60 },
   camera: {
-    position: [0, 9.5, -33],
-    target: [0, 4.9, 0],
+    position: [0, 8.6, -29],
+    target: [0, 4.8, 0],
     fieldOfViewDegrees: 26,
-    nearDepth: 26.5,
-    subjectDepth: 31.5,
+    nearDepth: 24,
+    subjectDepth: 27.5,
   },
   lights: [
     { position: [-20, 52, -18], target: [0, 0, 2], size: [24, 14], color: [0.95, 0.88, 0.76] },

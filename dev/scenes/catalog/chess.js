@@ -1,5 +1,5 @@
 import { createModels, createPart, transformModel } from '../modeling/parts';
-import { createBlock, createBulb, pickPoint } from '../modeling/props';
+import { createBlock, createBulb, pickPoint, STREET_LAMPS } from '../modeling/props';
 import {
   createLathe,
   createSphere,
@@ -148,31 +148,24 @@ function createTower(random) {
   const [x, top, z] = pickPoint(random, [0, -26, 620], [640, 46, 380]);
   const wallColor = mix([0.012, 0.012, 0.035], [0.16, 0.07, 0.12], smoothstep(420, 900, z));
   function getColor({ local, normal, partIndex }) {
-    const [column, row] = [local[0] / 2.6, local[1] / 3.2];
+    const [column, row] = [local[0] / 4.2, local[1] / 4.6];
     const isWindow = column - Math.floor(column) < 0.6 && row - Math.floor(row) < 0.5;
     const brightness = hashIntegers(Math.floor(column), Math.floor(row), partIndex);
     if (normal[2] > -0.7) return scale(wallColor, 1.5);
-    return addScaled(wallColor, [1, 0.52, 0.16], isWindow ? brightness ** 5 : 0);
+    return addScaled(wallColor, [1, 0.52, 0.16], isWindow ? 0.6 * brightness ** 5 : 0);
   }
   const size = [13 + 16 * random(), 200 + 80 * random() ** 5, 18];
   return createBlock(size, [x, top - 100, z], { color: getColor, isEmissive: true });
 }
 
 function createCity(random) {
-  const lampColors = [
-    [7, 3, 0.6],
-    [7, 3, 0.6],
-    [6, 4.4, 2],
-    [6, 0.8, 0.3],
-    [0.8, 3, 5],
-  ];
   const color = ({ local: [x, y] }) => getSkyColor(x / SKY_DISTANCE, (y + 20) / SKY_DISTANCE);
   return [
     createPart(createWall(1000, 600, SKY_DISTANCE), { color, isEmissive: true }),
     createModels(110, () => createTower(random)),
-    createModels(44, (index) => {
-      const position = pickPoint(random, [0, -44, 400], [330, 52, 20]);
-      return createBulb(position, 0.9 + 0.6 * random(), lampColors[index % lampColors.length]);
+    createModels(58, (index) => {
+      const position = pickPoint(random, [0, -29, 400], [330, 48, 20]);
+      return createBulb(position, 0.8 + 0.9 * random(), STREET_LAMPS[index % STREET_LAMPS.length]);
     }),
   ];
 }
@@ -200,7 +193,7 @@ export const CHESS = {
     subjectDepth: 31,
   },
   lights: [
-    { position: [-110, 42, 10], target: [0, 0, 5], size: [40, 34], color: [1.5, 0.88, 0.42] },
+    { position: [-110, 42, -8], target: [0, 0, 5], size: [40, 34], color: [1.5, 0.88, 0.42] },
     { position: [50, 50, -70], target: [0, 0, 0], size: [50, 60], color: [0.17, 0.17, 0.26] },
   ],
   ambient: [0.14, 0.1, 0.12],

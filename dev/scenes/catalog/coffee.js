@@ -1,5 +1,11 @@
 import { createModels, createPart, transformModel } from '../modeling/parts';
-import { createBlock, createBulb, createLightString, pickPoint } from '../modeling/props';
+import {
+  createBlock,
+  createBulb,
+  createLightString,
+  pickPoint,
+  STREET_LAMPS,
+} from '../modeling/props';
 import {
   createLathe,
   createLeaf,
@@ -14,7 +20,21 @@ import { getFractalNoise, getNoise, smoothstep } from '../rayTracer/noise';
 import { mix, scale } from '../rayTracer/vector';
 
 const PORCELAIN = [0.85, 0.82, 0.76];
-const GLAZE = [0.03, 0.36, 0.38];
+const BRASS = { color: [0.95, 0.66, 0.3], roughness: 0.04, isMetal: true };
+
+/** A speckled glaze that thins to the porcelain within `rimWidth` of `rimV` along the profile. */
+function createGlaze(rimV, rimWidth) {
+  function getColor({ local: [x, y, z], v }) {
+    const glaze = mix(
+      [0.015, 0.17, 0.19],
+      [0.09, 0.38, 0.36],
+      getFractalNoise(x * 0.6, y * 1.5, z * 0.6),
+    );
+    const speckled = scale(glaze, 1 - 0.7 * smoothstep(0.82, 0.9, getNoise(x * 7, y * 7, z * 7)));
+    return mix(speckled, PORCELAIN, smoothstep(rimWidth + 0.04, rimWidth, Math.abs(v - rimV)));
+  }
+  return { color: getColor, roughness: 0.015, reflectance: 0.08 };
+}
 
 /** Milk poured into crema as nested hearts. */
 function getLatteColor({ local: [x, , z] }) {
@@ -34,7 +54,6 @@ function getLatteColor({ local: [x, , z] }) {
 function createCup() {
   const bowl = createLathe('0,0.6 2.1,0.6 2.1,1.1 4.3,2.6 4.9,6.3 4.9,6.7 4.45,6.7 4.35,5', 72);
   const saucer = createLathe('0,0 4,0 7.2,1.1 7.5,1.6 7,1.55 4,0.6 0,0.6', 72);
-  const getCupColor = ({ v }) => mix(GLAZE, PORCELAIN, smoothstep(0.62, 0.67, v));
   const getHandleCenter = (v) => [
     5 + 1.75 * Math.sin(5.2 * v - 1) + 0.7 * (v - 0.5),
     4.2 - 1.45 * Math.cos(5.2 * v - 1),
@@ -46,13 +65,25 @@ function createCup() {
     reflectance: 0.01,
   });
   return [
-    createPart(bowl, { color: getCupColor, roughness: 0.015 }),
-    createPart(saucer, { color: GLAZE, roughness: 0.015 }),
+    createPart(bowl, createGlaze(1, 0.33)),
+    createPart(saucer, createGlaze(0.53, 0)),
     createPart(
       createTube(getHandleCenter, () => 0.42, { columnCount: 16 }),
-      { color: GLAZE, roughness: 0.015 },
+      createGlaze(0, 0),
     ),
     transformModel(latte, { rotation: [0, -8, 0] }),
+  ];
+}
+
+function createSpoon() {
+  const bowl = createPart(createLathe('0,0 0.8,0.05 1.1,0.45 0.95,0.45 0.7,0.15 0,0.1'), BRASS);
+  const handle = createTube(
+    (v) => [1.5 + 8 * v, 0.4 + 0.5 * Math.sin(3.5 * v), 0],
+    (v) => (0.1 + 0.16 * v) * smoothstep(1.01, 0.96, v),
+  );
+  return [
+    transformModel(bowl, { scale: [1.6, 1, 1.1] }),
+    transformModel(createPart(handle, BRASS), { scale: [1, 1, 1.9] }),
   ];
 }
 
@@ -78,7 +109,7 @@ function createMacaron(color, position, rotation) {
 }
 
 function createBean(random) {
-  const roast = mix([0.035, 0.012, 0.005], [0.11, 0.04, 0.014], random());
+  const roast = mix([0.05, 0.017, 0.007], [0.15, 0.055, 0.02], random());
   const getCrease = ([x, y, z]) =>
     y > 0 ? smoothstep(0.2, 0.03, Math.abs(z + 0.08 * Math.sin(4 * x))) : 0;
   const shape = deformShape(createSphere(1, 24), (point) => [
@@ -90,7 +121,7 @@ function createBean(random) {
     color: ({ local }) => scale(roast, 1 - 0.9 * getCrease(local)),
     roughness: 0.4,
   });
-  const position = pickPoint(random, [7, 0.27, -5.5], [13, 0, 6]);
+  const position = pickPoint(random, [-13, 0.27, 7], [9, 0, 17]);
   return transformModel(bean, {
     position,
     rotation: [40 * random() - 20, 360 * random(), 0],
@@ -154,26 +185,21 @@ function createWindow(random) {
     [0.012, 0.035, 0.075],
     [0.05, 0.12, 0.2],
   ];
-  const lampColors = [
-    [7, 3, 0.6],
-    [6, 0.7, 0.3],
-    [0.8, 3.4, 4.4],
-    [6, 4.6, 2.4],
-  ];
+
   const color = ({ local: [x, y] }) =>
     sampleGradient(night, 1.5 * getFractalNoise(x * 0.06, y * 0.015, 0) - 0.25);
   const frame = { color: [0.09, 0.04, 0.02], roughness: 0.4 };
-  const lights = { sag: 9, count: 15, radius: 0.5, color: [7, 3.4, 0.9] };
+  const lights = { sag: 9, count: 17, radius: 0.72 };
   return [
     createPart(createWall(600, 600, 330), { color, isEmissive: true }),
     [-42, 18].map((x) => createBlock([3, 160, 3], [x, 0, 150], frame)),
-    createLightString({ ...lights, start: [-70, -5, 130], end: [70, 0, 140] }, random),
-    createLightString({ ...lights, start: [-70, -14, 140], end: [70, -22, 130] }, random),
+    createLightString({ ...lights, start: [-85, -5, 130], end: [85, 0, 140] }, random),
+    createLightString({ ...lights, start: [-85, -12, 140], end: [85, -19, 130] }, random),
     createModels(26, (index) =>
       createBulb(
         pickPoint(random, [0, -70, 300], [270, 90, 20]),
         0.6 + 0.6 * random(),
-        lampColors[index % lampColors.length],
+        STREET_LAMPS[index % STREET_LAMPS.length],
       ),
     ),
   ];
@@ -181,8 +207,12 @@ function createWindow(random) {
 
 function createModel() {
   const random = createRandom(11);
-  const color = createPlankTexture([0.04, 0.014, 0.006], [0.24, 0.1, 0.035], 15);
-  const table = createBlock([150, 4, 90], [0, -2, 0], { color, roughness: 0.09 });
+  const color = createPlankTexture([0.03, 0.012, 0.006], [0.19, 0.085, 0.035], 15);
+  const table = createBlock([150, 4, 80], [0, -2, 0], {
+    color,
+    roughness: 0.045,
+    reflectance: 0.03,
+  });
   const plate = createPart(createLathe('0,0 5,0 7.6,1 7.2,1.1 5,0.4 0,0.4'), {
     color: PORCELAIN,
     roughness: 0.03,
@@ -195,12 +225,13 @@ function createModel() {
   ];
   return [
     table,
-    transformModel(createCup(), { position: [-2.6, 0, 0], rotation: [0, 20, 0] }),
-    createModels(17, () => createBean(random)),
-    transformModel(dessert, { position: [10, 0, 19] }),
-    transformModel(createVase(random), { position: [-15, 0, 34], scale: 0.85 }),
-    createCandle([1, 0, 36]),
-    createCandle([26, 0, 38]),
+    transformModel(createCup(), { position: [-1.8, 0, 0], rotation: [0, 20, 0] }),
+    transformModel(createSpoon(), { position: [7, 0, -3.6], rotation: [0, -48, 0] }),
+    createModels(22, () => createBean(random)),
+    transformModel(dessert, { position: [9.5, 0, 17] }),
+    transformModel(createVase(random), { position: [-12.5, 0, 27], scale: 0.74 }),
+    createCandle([1.5, 0, 32]),
+    createCandle([25, 0, 33]),
     createWindow(random),
   ];
 }
@@ -209,17 +240,22 @@ export const COFFEE = {
   name: 'coffee',
   capture: { capturedAt: '2026-09-20T19:26:55.000Z', iso: 320, shutterSeconds: 1 / 50 },
   camera: {
-    position: [0, 21, -35],
-    target: [0, 6.4, 0],
-    fieldOfViewDegrees: 31,
-    nearDepth: 33.5,
-    subjectDepth: 37,
+    position: [0, 21, -33],
+    target: [0, 6.7, 0],
+    fieldOfViewDegrees: 33,
+    nearDepth: 31.5,
+    subjectDepth: 35,
   },
   lights: [
-    { position: [-46, 50, -16], target: [0, 0, 4], size: [26, 34], color: [1.15, 0.98, 0.76] },
-    { position: [40, 34, 44], target: [0, 0, 5], size: [16, 16], color: [0.36, 0.2, 0.08] },
+    { position: [-44, 54, -14], target: [0, 0, 4], size: [26, 34], color: [1.15, 0.98, 0.76] },
+    { position: [52, 10, -22], target: [0, 4, 0], size: [16, 18], color: [0.3, 0.21, 0.13] },
   ],
   ambient: [0.14, 0.12, 0.1],
-  getEnvironment: ([, , z]) => mix([0.2, 0.16, 0.13], [0.02, 0.04, 0.07], smoothstep(-0.4, 0.7, z)),
+  getEnvironment: ([x, y, z]) =>
+    mix(
+      [0.05, 0.05, 0.06],
+      [0.6, 0.48, 0.36],
+      smoothstep(0.35, 0.85, getNoise(2 * x, 2 * y, 2 * z)) * smoothstep(0.8, 0.5, z),
+    ),
   createModel,
 };

@@ -51,9 +51,9 @@ function createMushroom(capProfile, random) {
       [0.88, 0.8, 0.64],
       smoothstep(0.15, 0.7, getFractalNoise(x * 4, y * 0.9, z * 4) + y / 40),
     );
-  const warts = createModels(110, () => {
+  const warts = createModels(170, () => {
     const phase = 30 * random();
-    const shape = deformShape(createSphere(0.07 + 0.2 * random() ** 2, 8), (point) =>
+    const shape = deformShape(createSphere(0.08 + 0.17 * random() ** 2, 8), (point) =>
       scale(point, 0.5 + 1.1 * getNoise(point[0] * 8 + phase, point[1] * 8, point[2] * 8)),
     );
     const position = cap.getPoint(random(), 0.22 + 0.7 * random() ** 1.3);
@@ -87,8 +87,8 @@ function createMushroom(capProfile, random) {
 }
 
 function createMoss(random) {
-  const blade = createLeaf({ length: 0.8, width: 0.17, bend: 1, fold: 0, rowCount: 2 });
-  return createModels(6000, () => {
+  const blade = createLeaf({ length: 0.8, width: 0.21, bend: 1, fold: 0, rowCount: 2 });
+  return createModels(4200, () => {
     const distance = 30 + 95 * random() ** 2.2;
     const [x, z] = [(random() - 0.5) * 0.85 * distance, distance - 42];
     const color = sampleGradient(MOSS_COLORS, getNoise(x * 0.3, 8, z * 0.3) + 0.5 * random() - 0.1);
@@ -131,7 +131,7 @@ function createFern(random) {
 
 function createLitter(random) {
   return createModels(230, (index) => {
-    const [x, , z] = pickPoint(random, [0, 0, 52], [110, 0, 120]);
+    const [x, , z] = pickPoint(random, [0, 0, 62], [110, 0, 112]);
     const isGrass = index % 2 === 0;
     const shape = isGrass
       ? createLeaf({ length: 4 + 7 * random(), width: 0.25, bend: 0.4 + random(), fold: 0 })
@@ -199,15 +199,15 @@ function createForest(random) {
     createModels(26, (index) => {
       const center = pickPoint(random, [0, index % 3 ? 6 : 60, 310], [300, 20, 200]);
       return createFoliage(
-        { center, size: [66, 36, 40], count: 260, leafLength: 6, colors },
+        { center, size: [66, 36, 40], count: 170, leafLength: 7.5, colors },
         random,
       );
     }),
     createModels(34, () =>
       createBulb(
-        pickPoint(random, [20, 38, 240], [190, 60, 60]),
-        0.4 + 0.5 * random(),
-        [8, 6.4, 2],
+        pickPoint(random, [15, 30, 240], [190, 46, 60]),
+        0.5 + 0.55 * random(),
+        [3.3, 2.6, 0.8],
       ),
     ),
   ];
@@ -263,10 +263,10 @@ export const MUSHROOMS = {
           0.06 + smoothstep(0.44, 0.6, getFractalNoise((x - y) * 0.06, 0, z * 0.045)),
         ),
     },
-    { position: [10, 16, -60], target: [0, 6, 0], size: [40, 30], color: [0.3, 0.27, 0.22] },
+    { position: [10, 16, -60], target: [0, 6, 0], size: [40, 30], color: [0.24, 0.21, 0.17] },
   ],
   ambient: [0.2, 0.22, 0.14],
-  getEnvironment: () => [0.17, 0.23, 0.24],
-  haze: { color: [0.2, 0.23, 0.1], distance: 520 },
+  getEnvironment: () => [0.12, 0.18, 0.2],
+  haze: { color: [0.17, 0.2, 0.09], distance: 620 },
   createModel,
 };

@@ -16,7 +16,7 @@ import { mix, scale } from '../rayTracer/vector';
 
 const RADIUS = 4;
 const SEGMENT_COUNT = 11;
-const PITH = [0.92, 0.76, 0.45];
+const PITH = [0.8, 0.62, 0.32];
 
 function createPeel(darkColor, lightColor) {
   return {
@@ -40,10 +40,10 @@ function getPulpColor({ local: [x, , z] }) {
     SEGMENT_COUNT * turns + 0.16 * Math.sin(3 * FULL_TURN * turns) + 0.12 * getNoise(x, 0, z);
   const fromMiddle = Math.abs(segment - Math.round(segment));
   const membrane = smoothstep(0.04, 0.008, (0.5 - fromMiddle) * radius);
-  const rim = smoothstep(0.82, 0.86, radius + 1.1 * fromMiddle ** 4);
+  const rim = smoothstep(0.85, 0.89, radius + 1.1 * fromMiddle ** 4);
   const core = smoothstep(0.13, 0.07, radius);
   const vesicles = getFractalNoise(turns * 80, radius * 5, 0);
-  const pulp = mix([0.8, 0.15, 0.002], [1, 0.42, 0.02], smoothstep(0.25, 0.8, vesicles));
+  const pulp = mix([0.62, 0.11, 0.002], [0.85, 0.31, 0.012], smoothstep(0.25, 0.8, vesicles));
   const flesh = mix(pulp, PITH, Math.max(0.8 * membrane, rim, core));
   return mix(flesh, [0.95, 0.36, 0.01], smoothstep(0.9, 0.97, radius));
 }
@@ -51,7 +51,12 @@ function getPulpColor({ local: [x, , z] }) {
 function createHalfOrange() {
   const sphere = createSphere(RADIUS);
   const hemisphere = { ...sphere, getPoint: (u, v) => sphere.getPoint(u, v / 2) };
-  const pulp = { color: getPulpColor, roughness: 0.2, bump: { frequency: 5, strength: 0.7 } };
+  const pulp = {
+    color: getPulpColor,
+    roughness: 0.22,
+    reflectance: 0.004,
+    bump: { frequency: 5, strength: 0.7 },
+  };
   return [createPart(hemisphere, ORANGE_PEEL), createPart(createLathe('4,0 2,0.05 0,0', 56), pulp)];
 }
 
@@ -119,10 +124,10 @@ function createGarden(random) {
     [0.01, 0.03, 0.008],
     [0.06, 0.14, 0.02],
     [0.35, 0.45, 0.1],
-    [1.1, 1.1, 0.75],
+    [0.9, 0.85, 0.4],
   ];
   const getHedgeColor = ({ local: [x, y] }) =>
-    sampleGradient(hedge, 1.6 * getFractalNoise(x * 0.06, y * 0.06, 0) - 0.25 - x / 420 + y / 400);
+    sampleGradient(hedge, 1.6 * getFractalNoise(x * 0.06, y * 0.06, 0) - 0.42 - x / 520 + y / 400);
   return [
     createPart(createWall(700, 500, 420), { color: getHedgeColor, isEmissive: true }),
     createModels(16, () => {
@@ -133,14 +138,14 @@ function createGarden(random) {
       return [createFoliage(foliage, random), fruit];
     }),
     createModels(46, () => {
-      const position = pickPoint(random, [-10, 0, 200], [170, 55, 60]);
-      return createBulb(position, 0.35 + 0.4 * random(), [7, 7, 3.4]);
+      const position = pickPoint(random, [0, -8, 290], [230, 70, 50]);
+      return createBulb(position, 0.55 + 0.6 * random(), [3, 2.8, 1.1]);
     }),
   ];
 }
 
 function createModel() {
-  const color = createPlankTexture([0.13, 0.06, 0.025], [0.42, 0.25, 0.12], 13);
+  const color = createPlankTexture([0.1, 0.05, 0.025], [0.38, 0.24, 0.13], 13);
   const table = createBlock([170, 4, 130], [0, -2, 0], { color, roughness: 0.5 });
   return [
     transformModel(table, { rotation: [0, -14, 0], position: [0, 0, 2] }),
@@ -169,10 +174,10 @@ export const ORANGES = {
   },
   lights: [
     {
-      position: [-300, 300, -130],
+      position: [-300, 300, -70],
       target: [0, 0, 0],
       size: [70, 70],
-      color: [1.3, 1.15, 0.9],
+      color: [1.3, 1.12, 0.82],
       getTransmission: ([x, y, z]) =>
         Math.max(
           smoothstep(14, 7, Math.hypot(x + y - 4, z)),
@@ -182,6 +187,6 @@ export const ORANGES = {
     },
   ],
   ambient: [0.3, 0.28, 0.22],
-  getEnvironment: (direction) => mix([0.26, 0.26, 0.18], [0.34, 0.39, 0.48], direction[1]),
+  getEnvironment: (direction) => mix([0.22, 0.22, 0.15], [0.26, 0.3, 0.38], direction[1]),
   createModel,
 };

@@ -2,6 +2,17 @@ import { mix, scale } from '../rayTracer/vector';
 import { createModels, createPart, transformModel } from './parts';
 import { createBox, createLeaf, createSphere, createTube } from './shapes';
 
+/** As bright as the sensor records without losing their hue. */
+export const WARM_LAMP = [4.3, 1.8, 0.4];
+export const STREET_LAMPS = [
+  WARM_LAMP,
+  [3.4, 2.5, 1.2],
+  WARM_LAMP,
+  [5, 0.7, 0.25],
+  WARM_LAMP,
+  [0.7, 2.2, 3.4],
+];
+
 export function createBlock(size, position, material, edgeRadius) {
   return transformModel(createPart(createBox(size, edgeRadius), material), { position });
 }
@@ -13,7 +24,7 @@ export function createBulb(position, radius, color) {
 }
 
 /** Bulbs on a cable that hangs from `start` to `end` and sags by `sag` in the middle. */
-export function createLightString({ start, end, sag, count, radius, color }, random) {
+export function createLightString({ start, end, sag, count, radius }, random) {
   function getCenter(fraction) {
     const [x, y, z] = mix(start, end, fraction);
     return [x, y - 4 * sag * fraction * (1 - fraction), z];
@@ -21,7 +32,7 @@ export function createLightString({ start, end, sag, count, radius, color }, ran
   const cable = createTube(getCenter, () => radius * 0.13, { columnCount: 4, rowCount: 40 });
   const bulbs = createModels(count, (index) => {
     const [x, y, z] = getCenter((index + 0.3 + 0.4 * random()) / count);
-    return createBulb([x, y - radius, z], radius, scale(color, 0.6 + 0.8 * random()));
+    return createBulb([x, y - radius, z], radius, scale(WARM_LAMP, 0.65 + 0.4 * random()));
   });
   return [createPart(cable, { color: [0.02, 0.02, 0.02] }), bulbs];
 }

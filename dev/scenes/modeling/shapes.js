@@ -63,12 +63,13 @@ export function createWall(width, height, z) {
 /** A box centred on the origin, with edges rounded to `radius`. */
 export function createBox(size, radius = 0.2) {
   // An odd number of steps across each quadrant puts no vertex on a plane of symmetry.
-  const [columnCount, rowCount] = [24, 11];
+  const [columnCount, rowCount] = [12, 5];
   const sphere = createSphere(radius);
   function getPoint(u, v) {
     const point = sphere.getPoint(u + 0.5 / columnCount, v);
-    const getSign = (value) => (Math.abs(value) < 1e-9 ? 0 : Math.sign(value));
-    return point.map((value, axis) => value + getSign(value) * (size[axis] / 2 - radius));
+    const corner = point.map((value, axis) => value + Math.sign(value) * (size[axis] / 2 - radius));
+    const isAtPole = Math.min(v, 1 - v) < 0.75 / rowCount;
+    return isAtPole ? [0, corner[1], 0] : corner;
   }
   return { columnCount, rowCount, getPoint };
 }

@@ -1,5 +1,6 @@
 const MAX_LEAF_TRIANGLES = 4;
 const MAX_DEPTH = 128;
+const SIZE_KEY_WEIGHT = 3;
 
 /** Sorts the triangles of `mesh` into a bounding volume hierarchy, split at spatial midpoints. */
 export function buildBvh({ positions, indices }) {
@@ -7,11 +8,7 @@ export function buildBvh({ positions, indices }) {
   const getCoordinate = (triangle, corner, axis) =>
     positions[3 * indices[3 * triangle + corner] + axis];
   const order = new Uint32Array(triangleCount).map((_, triangle) => triangle);
-  const centers = [0, 1, 2].map((axis) =>
-    new Float32Array(triangleCount).map(
-      (_, triangle) => (getCoordinate(triangle, 1, axis) + getCoordinate(triangle, 2, axis)) / 2,
-    ),
-  );
+  const sortKeys = computeSortKeys(triangleCount, getCoordinate);
   // Each node has a box (minimum, then maximum). A leaf covers `counts` triangles of `order` from
   // `firstIndices`; an inner node has count 0, and its two children start at `firstIndices`.
   const boxes = new Float32Array(12 * triangleCount);
@@ -33,7 +30,7 @@ export function buildBvh({ positions, indices }) {
 
   function buildNode(node, start, end) {
     if (end - start <= MAX_LEAF_TRIANGLES) return buildLeaf(node, start, end);
-    const middle = partitionTriangles(order, centers, start, end);
+    const middle = partitionTriangles(order, sortKeys, start, end);
     const child = nodeCount;
     nodeCount += 2;
     firstIndices[node] = child;
@@ -44,6 +41,23 @@ export function buildBvh({ positions, indices }) {
 
   buildNode(0, 0, triangleCount);
   return { boxes, firstIndices, counts, corners, order, stack: new Int32Array(MAX_DEPTH) };
+}
+
+/**
+ * Returns four keys for each triangle: its centre and its size. Splitting by size keeps a table top
+ * from enlarging the boxes of the small triangles on it.
+ */
+function computeSortKeys(triangleCount, getCoordinate) {
+  const sizes = new Float32Array(triangleCount);
+  const centers = [0, 1, 2].map((axis) =>
+    sizes.map((_, triangle) => {
+      const [a, b, c] = [0, 1, 2].map((corner) => getCoordinate(triangle, corner, axis));
+      const extent = Math.max(a, b, c) - Math.min(a, b, c);
+      sizes[triangle] = Math.max(sizes[triangle], SIZE_KEY_WEIGHT * extent);
+      return Math.min(a, b, c) + extent / 2;
+    }),
+  );
+  return [...centers, sizes];
 }
 
 /** Sets the box of `node` to enclose the points in `coordinates`, from `start` to `end`. */
@@ -60,10 +74,10 @@ function enclosePoints(boxes, node, coordinates, start, end) {
   }
 }
 
-/** Partitions a range of `order` along its longest axis; returns the start of the second half. */
-function partitionTriangles(order, centers, start, end) {
+/** Partitions a range of `order` by its most varied key; returns the start of the second half. */
+function partitionTriangles(order, sortKeys, start, end) {
   let split = { extent: -1 };
-  for (const coordinates of centers) {
+  for (const coordinates of sortKeys) {
     let min = Infinity;
     let max = -Infinity;
     for (let index = start; index < end; index += 1) {

@@ -1,10 +1,10 @@
-// These loops run billions of times, so they use scalars instead of the vector functions.
+// These loops run hundreds of millions of times, so they use scalars instead of the vector functions.
 
 /**
- * Finds the nearest triangle of `bvh` that a ray meets between two distances.
+ * Finds the nearest triangle of `bvh`, or with `acceptsAny` any, that a ray meets in a range.
  * Returns `{ distance, triangle, weightB, weightC }` (barycentric weights), or null.
  */
-export function findIntersection(bvh, origin, direction, minDistance, maxDistance) {
+export function findIntersection(bvh, origin, direction, minDistance, maxDistance, acceptsAny) {
   const { boxes, firstIndices, counts, stack } = bvh;
   const originX = origin[0];
   const originY = origin[1];
@@ -45,6 +45,7 @@ export function findIntersection(bvh, origin, direction, minDistance, maxDistanc
     for (let index = firstIndex; index < firstIndex + counts[node]; index += 1) {
       const intersection = intersectTriangle(bvh, index, origin, direction);
       if (intersection && intersection.distance > minDistance && intersection.distance < limit) {
+        if (acceptsAny) return intersection;
         nearest = intersection;
         limit = intersection.distance;
       }

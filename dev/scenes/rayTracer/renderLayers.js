@@ -1,4 +1,5 @@
-import { createFrameBuffer, DENOISE_WINDOW_PIXELS, resolveColors, writePixel } from './frameBuffer';
+import { createFrameBuffer, resolveColors, writePixel } from './frameBuffer';
+import { getPixelSamples } from './samples';
 import { shadeSurface } from './shade';
 import { addScaled, createBasis, dot, mix, normalize, scale, subtract } from './vector';
 import { createWorld, findSurface } from './world';
@@ -14,8 +15,6 @@ const LAYER_OVERLAP = 0.3;
 // No view sees further behind an edge than this, so nothing beyond it is shaded.
 const TILE_PIXELS = 10;
 const DISOCCLUSION_TILES = 2;
-// Steps of a low-discrepancy sequence, one for each dimension that the shader samples.
-const SEQUENCE_STEPS = [0.7548777, 0.5698403, 0.4142136, 0.618034];
 
 /** Converts a depth along the camera's axis to lambda, as a thin lens does. */
 export function getLambda({ nearDepth }, depth) {
@@ -31,16 +30,13 @@ function createView({ position, target, fieldOfViewDegrees }, width, height) {
   const { right, up } = createBasis(forward);
   const pixelSize = (2 * Math.tan((fieldOfViewDegrees * Math.PI) / 360)) / height;
   function getDirection(x, y) {
-    const rowCenter = addScaled(forward, up, (height / 2 - y - 0.5) * pixelSize);
-    return normalize(addScaled(rowCenter, right, (x + 0.5 - width / 2) * pixelSize));
+    // Staggered samples halve the steps of an edge once neighbouring pixels are averaged.
+    const sampleX = x + (y & 1 ? 0.25 : 0.75);
+    const sampleY = y + (x & 1 ? 0.75 : 0.25);
+    const rowCenter = addScaled(forward, up, (height / 2 - sampleY) * pixelSize);
+    return normalize(addScaled(rowCenter, right, (sampleX - width / 2) * pixelSize));
   }
   return { position, forward, getDirection };
-}
-
-/** Numbers the pixels so that every denoising window holds one run of the sequence. */
-function getSamples(x, y) {
-  const index = x + DENOISE_WINDOW_PIXELS * y;
-  return SEQUENCE_STEPS.map((step) => index * step - Math.floor(index * step));
 }
 
 function applyHaze({ albedo, irradiance, specular }, haze, distance) {
@@ -99,7 +95,7 @@ export function* renderLayers(scene, { width, height }) {
     const depth = surface ? surface.distance * cosine : Infinity;
     nextDepths[pixel] = depth;
     if (!surface || depth > maxDepth) return;
-    const shading = shadeSurface(world, surface, direction, getSamples(x, y));
+    const shading = shadeSurface(world, surface, direction, getPixelSamples(x, y));
     const lambda = getLambda(camera, depth);
     writePixel(frame, pixel, surface, lambda, haze ? applyHaze(shading, haze, depth) : shading);
     coveredPixels[pixel] = 1;

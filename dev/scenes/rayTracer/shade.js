@@ -19,13 +19,6 @@ const MAX_MIRROR_ROUGHNESS = 0.12;
 // Small lamps light no surface, because the few rays that meet them would leave speckles.
 const MAX_BOUNCE_RADIANCE = 1.5;
 
-/** Maps two numbers in [0, 1) uniformly onto the unit sphere. */
-function getSpherePoint(first, second) {
-  const y = 1 - 2 * first;
-  const radius = Math.sqrt(1 - y * y);
-  return [radius * Math.cos(2 * Math.PI * second), y, radius * Math.sin(2 * Math.PI * second)];
-}
-
 /** Schlick's approximation of the share of extra reflection at a grazing angle. */
 function getGrazingWeight(cosine) {
   const complement = 1 - Math.min(1, Math.abs(cosine));
@@ -35,8 +28,8 @@ function getGrazingWeight(cosine) {
 /** Returns the light that arrives at `surface` from one sampled point of `light`. */
 function sampleLight(world, light, surface, samples) {
   const { position, normal, material } = surface;
-  const rowCenter = addScaled(light.position, light.up, (samples[1] - 0.5) * light.height);
-  const point = addScaled(rowCenter, light.right, (samples[0] - 0.5) * light.width);
+  const rowCenter = addScaled(light.position, light.up, samples.lightY * light.height);
+  const point = addScaled(rowCenter, light.right, samples.lightX * light.width);
   const offset = subtract(point, position);
   const distance = getLength(offset);
   const direction = scale(offset, 1 / distance);
@@ -78,30 +71,27 @@ function getVisibleLights(world, origin, direction, maxDistance) {
   return radiance;
 }
 
-/** Shades what a secondary ray meets; `world.ambient` stands in for further bounces. */
+/** Shades what a secondary ray meets; `world.ambient` stands in for all but the first light. */
 function getSecondaryRadiance(world, surface, direction, samples) {
   if (!surface) return world.getEnvironment(direction);
   const color = surface.material.getColor(surface);
   if (surface.material.isEmissive) return color;
-  let irradiance = world.ambient;
-  for (const light of world.lights) {
-    irradiance = add(irradiance, sampleLight(world, light, surface, samples));
-  }
-  return multiply(color, irradiance);
+  return multiply(color, add(world.ambient, sampleLight(world, world.lights[0], surface, samples)));
 }
 
 function traceBounce(world, surface, samples) {
-  const direction = normalize(add(surface.normal, getSpherePoint(samples[2], samples[3])));
+  if (samples.bounceWeight === 0) return BLACK;
+  const direction = normalize(add(surface.normal, samples.spread));
   const target = findSurface(world, getRayOrigin(surface, direction), direction);
   const radiance = getSecondaryRadiance(world, target, direction, samples);
-  return scale(radiance, Math.min(1, MAX_BOUNCE_RADIANCE / Math.max(radiance[0], radiance[2])));
+  const limiter = Math.min(1, MAX_BOUNCE_RADIANCE / Math.max(radiance[0], radiance[2]));
+  return scale(radiance, limiter * samples.bounceWeight);
 }
 
 function traceReflection(world, surface, normal, incoming, samples) {
   const cosine = dot(incoming, normal);
   const mirrored = addScaled(incoming, normal, -2 * cosine);
-  const spread = getSpherePoint(samples[2], samples[3]);
-  const direction = normalize(addScaled(mirrored, spread, surface.material.roughness));
+  const direction = normalize(addScaled(mirrored, samples.spread, surface.material.roughness));
   const origin = getRayOrigin(surface, surface.normal);
   const target = findSurface(world, origin, direction);
   const lights = getVisibleLights(world, origin, direction, target ? target.distance : Infinity);
@@ -109,7 +99,7 @@ function traceReflection(world, surface, normal, incoming, samples) {
 }
 
 /**
- * Shades the `surface` that a camera ray meets, using four `samples` in [0, 1). Its radiance is
+ * Shades the `surface` that a camera ray meets, using the pixel's `samples`. Its radiance is
  * `albedo * irradiance + specular`, kept apart so that the noisy irradiance can be filtered alone.
  */
 export function shadeSurface(world, surface, direction, samples) {

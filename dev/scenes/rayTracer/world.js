@@ -37,7 +37,7 @@ function perturbNormal(normal, [x, y, z], { frequency, strength }) {
 
 /** Returns the first surface point along a ray, with its normal facing the ray, or null. */
 export function findSurface(world, origin, direction, minDistance = SURFACE_OFFSET_CM) {
-  const intersection = findIntersection(world.bvh, origin, direction, minDistance, Infinity);
+  const intersection = findIntersection(world.bvh, origin, direction, minDistance, Infinity, false);
   if (!intersection) return null;
   const { distance, triangle } = intersection;
   const { normal, local, u, v } = interpolateAttributes(world.mesh, intersection);
@@ -61,7 +61,7 @@ export function getBumpedNormal({ normal, local, material }) {
 }
 
 export function isOccluded(world, origin, direction, distance) {
-  return findIntersection(world.bvh, origin, direction, SURFACE_OFFSET_CM, distance) !== null;
+  return findIntersection(world.bvh, origin, direction, SURFACE_OFFSET_CM, distance, true) !== null;
 }
 
 /** Returns a point just off `surface` on the side of `direction`, from which rays can start. */
