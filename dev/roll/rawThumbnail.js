@@ -2,8 +2,11 @@ import { encodePreview } from '../scenes/previews';
 import { createLensletFinder } from '../scenes/sensor';
 import { createSrgbImage } from '../scenes/srgb';
 
-const WINDOW_PIXELS = 4;
-const SITES_PER_WINDOW = [4, 8, 4];
+const TENT_RADIUS_PIXELS = 4;
+// The tent's weights sum to the radius to the fourth power; green has half of the sites.
+const WEIGHT_SUMS = [0.25, 0.5, 0.25].map((share) => share * TENT_RADIUS_PIXELS ** 4);
+
+const getTentWeight = (offsetPixels) => TENT_RADIUS_PIXELS - Math.abs(offsetPixels);
 
 function readSensorValue({ bitsPerPixel, bytesPerRow }, bytes, x, y) {
   if (bitsPerPixel === 10) {
@@ -15,20 +18,24 @@ function readSensorValue({ bitsPerPixel, bytesPerRow }, bytes, x, y) {
   return x & 1 ? pair & 0xfff : pair >> 12;
 }
 
-/** Returns the linear sRGB of the square of sensor pixels whose corner is (`left`, `top`). */
-function developWindow(frame, bytes, left, top) {
+/** Returns the linear sRGB around a point of the sensor, weighted by a tent filter. */
+function developPoint(frame, bytes, [centerX, centerY]) {
   const { bayerPattern, blackLevel, whiteLevel, wbGains, colorMatrix, exposureStops } = frame;
   const levels = [0, 0, 0];
-  for (let y = top; y < top + WINDOW_PIXELS; y += 1) {
-    for (let x = left; x < left + WINDOW_PIXELS; x += 1) {
+  for (let y = Math.ceil(centerY - TENT_RADIUS_PIXELS); y < centerY + TENT_RADIUS_PIXELS; y += 1) {
+    for (
+      let x = Math.ceil(centerX - TENT_RADIUS_PIXELS);
+      x < centerX + TENT_RADIUS_PIXELS;
+      x += 1
+    ) {
       const channel = 'RGB'.indexOf(bayerPattern[2 * (y & 1) + (x & 1)]);
       const signal = readSensorValue(frame, bytes, x, y) - blackLevel[0];
-      levels[channel] += signal / (whiteLevel - blackLevel[0]) / SITES_PER_WINDOW[channel];
+      const weight = getTentWeight(x - centerX) * getTentWeight(y - centerY);
+      const level = Math.min(1, (wbGains[channel] * signal) / (whiteLevel - blackLevel[0]));
+      levels[channel] += (weight * level) / WEIGHT_SUMS[channel];
     }
   }
-  const [red, green, blue] = levels.map(
-    (level, channel) => Math.min(1, level * wbGains[channel]) * 2 ** exposureStops,
-  );
+  const [red, green, blue] = levels.map((level) => level * 2 ** exposureStops);
   return [0, 3, 6].map(
     (row) => colorMatrix[row] * red + colorMatrix[row + 1] * green + colorMatrix[row + 2] * blue,
   );
@@ -47,8 +54,7 @@ export function renderRawThumbnail(frame, sensorBytes) {
 
   function getColor(x, y) {
     findLensletCenter((x + 1) * grid.pitch, (y + 1) * grid.pitch, center);
-    const [left, top] = center.map((value) => Math.round(value - (WINDOW_PIXELS - 1) / 2));
-    return developWindow(frame, sensorBytes, left, top);
+    return developPoint(frame, sensorBytes, center);
   }
 
   const [columnCount, rowCount] = [width, height].map((size) => Math.floor(size / grid.pitch) - 1);
