@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 
+import { combineSubscriptions } from './combineSubscriptions';
 import { connectCamera } from './connectCamera';
 import { syncRoll } from './syncRoll';
 import { takePhoto } from './takePhoto';
@@ -77,16 +78,13 @@ export function createCameraSession(services, onChange) {
   /** Subscribes to the camera's events and returns the function that unsubscribes. */
   function observeCamera() {
     if (camera.getIdentity()) handleConnect(camera.getIdentity());
-    const subscriptions = [
+    return combineSubscriptions([
       camera.onConnect(handleConnect),
       camera.onDisconnect(handleDisconnect),
       camera.onNewPhoto(requestSync),
       camera.onPhotoDeleted(requestSync),
-    ];
-    return () => {
-      clearInterval(batteryTimer);
-      subscriptions.forEach((unsubscribe) => unsubscribe());
-    };
+      () => clearInterval(batteryTimer),
+    ]);
   }
 
   const actions = {
