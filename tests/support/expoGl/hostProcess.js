@@ -1,5 +1,6 @@
 // The half of the expo-gl host that runs in a child process.
 
+import assert from 'node:assert';
 import { createHash } from 'node:crypto';
 import { readFile, writeFile } from 'node:fs/promises';
 
@@ -23,7 +24,9 @@ const host = {
   headlessContexts: {
     async create() {
       const contextId = addon.createContext(SURFACE_SIZE_PIXELS);
-      return globalThis.__EXGLContexts[contextId];
+      const gl = globalThis.__EXGLContexts[contextId];
+      assert.match(gl.getParameter(gl.VERSION), /^OpenGL ES 3\.0 /);
+      return gl;
     },
     destroy: async (gl) => addon.destroyContext(gl.contextId),
   },
