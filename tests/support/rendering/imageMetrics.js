@@ -87,3 +87,15 @@ export function measureMaxChroma({ data }) {
 export function getVariation(values) {
   return max(...values) / min(...values) - 1;
 }
+
+/** Averages blocks of `factor` x `factor` pixels. */
+export function reduceImage(image, factor) {
+  const [width, height] = [image.width / factor, image.height / factor];
+  const data = new Float32Array(4 * width * height);
+  image.data.forEach((value, index) => {
+    const column = floor(((index >> 2) % image.width) / factor);
+    const row = floor((index >> 2) / image.width / factor);
+    data[4 * (row * width + column) + (index % 4)] += value / factor ** 2;
+  });
+  return { width, height, data };
+}

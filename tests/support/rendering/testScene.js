@@ -37,9 +37,9 @@ export function generateTestScene() {
         pattern: createTexturePattern({ color: [0.1, 0.25, 0.4], seed: 2, featurePixels: 24 }),
         mask: maskDisc(SUBJECT, 130),
       },
-      createWallDisc(HIGHLIGHT, 10, 1),
-      createWallDisc(HIGHLIGHT, 170, 0.004),
-      createWallDisc(PLAIN_AREA, 150, 0.2),
+      createWallDisc(HIGHLIGHT, 14, 1),
+      createWallDisc(HIGHLIGHT, 215, 0.004),
+      createWallDisc(PLAIN_AREA, 130, 0.2),
       { lambda: WALL.lambda, pattern: createTexturePattern({ contrast: 0.7, featurePixels: 24 }) },
     ],
   }).containerBytes;
