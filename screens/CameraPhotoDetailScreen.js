@@ -15,6 +15,7 @@ import { useImportJob, useImports } from '../contexts/ImportsContext';
 import { useLanguage } from '../contexts/LanguageContext';
 import { usePhoto } from '../contexts/PhotosContext';
 import { useCameraFileSize } from '../hooks/useCameraFileSize';
+import { hasJobSucceeded } from '../models/importJob';
 import { radii, spacing } from '../theme';
 
 /** Leaves room for the details and the progress on a small phone. */
@@ -30,7 +31,7 @@ export default function CameraPhotoDetailScreen({ navigation, route }) {
   const session = useCameraSession();
   const isCameraConnected = session.state === 'connected' && session.serial === photo?.cameraSerial;
   const sizeBytes = useCameraFileSize(photo ?? {}, isCameraConnected);
-  const isImported = job?.status === 'imported' || job?.status === 'duplicate';
+  const isImported = job !== undefined && hasJobSucceeded(job);
   const name = photo?.name;
 
   useLayoutEffect(() => {

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import { useImportJob } from '../../contexts/ImportsContext';
-import { getJobFraction } from '../../models/importJob';
+import { getJobFraction, hasJobSucceeded } from '../../models/importJob';
 import { colors } from '../../theme';
 import Icon from '../Icon';
 
@@ -13,7 +13,7 @@ const CIRCUMFERENCE = 2 * Math.PI * RING.r;
 /** Dims a tile while its photo is in the import queue, and marks a failed import. */
 export default function TileProgress({ photoId }) {
   const job = useImportJob(photoId);
-  if (!job || job.status === 'imported' || job.status === 'duplicate') return null;
+  if (!job || hasJobSucceeded(job)) return null;
 
   return (
     <View style={styles.overlay}>
