@@ -9,17 +9,19 @@ const GOLDEN_ANGLE_RADIANS = Math.PI * (3 - Math.sqrt(5));
 /** Increments of the R2 low-discrepancy sequence. */
 const PIXEL_SEQUENCE_STEPS = [0.7548777, 0.5698403];
 
-/** Spreads rays evenly over one lenslet (x, y) and one pixel (u, v), in opposite pairs. */
+/** Spreads rays evenly over one lenslet (x, y) and one pixel (u, v), in groups of four mirror images. */
 function createRayOffsets(rayCount, pitchPixels) {
   if (rayCount === 1) return [{ x: 0, y: 0, u: 0, v: 0 }];
-  const pairCount = Math.ceil(rayCount / 2);
-  return Array.from({ length: pairCount }).flatMap((_, index) => {
-    const radius = LENSLET_RADIUS_PITCHES * pitchPixels * Math.sqrt((index + 0.5) / pairCount);
+  const groupCount = Math.ceil(rayCount / 4);
+  return Array.from({ length: groupCount }).flatMap((_, index) => {
+    const radius = LENSLET_RADIUS_PITCHES * pitchPixels * Math.sqrt((index + 0.5) / groupCount);
     const x = radius * Math.cos((index * GOLDEN_ANGLE_RADIANS) / 2);
     const y = radius * Math.sin((index * GOLDEN_ANGLE_RADIANS) / 2);
     const [u, v] = PIXEL_SEQUENCE_STEPS.map((step) => ((0.5 + step * (index + 1)) % 1) - 0.5);
     return [
       { x, y, u, v },
+      { x, y, u: -u, v: -v },
+      { x: -x, y: -y, u, v },
       { x: -x, y: -y, u: -u, v: -v },
     ];
   });
@@ -67,7 +69,7 @@ function displaceGrid({ model, width, height, grid }, { x = 0, y = 0, rotation =
  * @param {number} [options.noiseLevel] Shot noise at the white level, as a fraction of it.
  * @param {{ x, y, value? }[]} [options.stuckPixels] `value` defaults to the white level.
  * @param {{ x?, y?, rotation? }} [options.gridError] The true grid minus the grid in the metadata.
- * @returns The result of `writeLytroFile`, and the true `sensor`.
+ * @returns The result of `writeLytroFile`, the true `sensor` and its `values`.
  */
 export function generateLightField({
   model = 'gen1',
@@ -85,5 +87,5 @@ export function generateLightField({
   const sampleRadiance = createSampler(planes, createRayOffsets(rayCount, sensor.pitchPixels));
   const values = exposeSensor(sensor, sampleRadiance, { noiseLevel });
   for (const { x, y, value = sensor.whiteLevel } of stuckPixels) values[y * width + x] = value;
-  return { ...writeLytroFile(declaredSensor, values, capture), sensor };
+  return { ...writeLytroFile(declaredSensor, values, capture), sensor, values };
 }
