@@ -12,8 +12,10 @@ const MESA_FLAGS = [
   '--ignore-gpu-blocklist',
   '--enable-gpu',
 ];
-const SWIFTSHADER_FLAGS = ['--use-angle=swiftshader', '--enable-unsafe-swiftshader'];
+const SWIFTSHADER_FLAGS = ['--use-angle=swiftshader'];
 const COMMON_FLAGS = [
+  // Also lets Chromium fall back to SwiftShader where Mesa is installed incompletely.
+  '--enable-unsafe-swiftshader',
   // A software rasteriser on a busy machine can exceed the watchdog's timeout.
   '--disable-gpu-watchdog',
   '--disable-background-networking',

@@ -145,6 +145,15 @@ describe('previews', () => {
     expect(gl.state.drawCount).toBe(drawCount);
   });
 
+  test('do not hide a driver error from refine', async () => {
+    const { renderer, gl } = await openOnPhone();
+    gl.state.errorCode = gl.OUT_OF_MEMORY;
+    await runToCompletion(renderer.requestPreview(EDIT, VIEW));
+    gl.state.errorCode = gl.NO_ERROR;
+
+    await expect(runToCompletion(renderer.refine())).rejects.toMatchObject({ code: 'outOfMemory' });
+  });
+
   test('are drawn again when refine has improved the picture', async () => {
     const { renderer, gl } = await openOnPhone();
     await runToCompletion(renderer.requestPreview(EDIT, VIEW));
