@@ -32,7 +32,7 @@ async function captureFlow(session, variant, flow, { outputDirectory, namePatter
     try {
       await state.reach(app);
     } catch (error) {
-      app.problems.push(`${getName(state)} was not reached: ${error.message}`);
+      reportProblem(`${getName(state)} was not reached: ${error.message}`);
       await saveScreenshot(app, path.join(outputDirectory, `${getName(state)}.failed.png`));
       break;
     }
@@ -40,10 +40,12 @@ async function captureFlow(session, variant, flow, { outputDirectory, namePatter
       await saveScreenshot(app, path.join(outputDirectory, `${getName(state)}.png`));
   }
   await app.page.close();
-  for (const problem of new Set(app.problems)) {
-    console.error(problem);
-    process.exitCode = 1;
-  }
+  if (!flow.expectsErrors) new Set(app.problems).forEach(reportProblem);
+}
+
+function reportProblem(message) {
+  console.error(message);
+  process.exitCode = 1;
 }
 
 async function saveScreenshot({ page }, outputPath) {
@@ -67,7 +69,4 @@ async function captureScreenshots([outputDirectory, nameFilter = '']) {
   }
 }
 
-captureScreenshots(process.argv.slice(2)).catch((error) => {
-  console.error(error.message);
-  process.exitCode = 1;
-});
+captureScreenshots(process.argv.slice(2)).catch((error) => reportProblem(error.message));

@@ -1,4 +1,4 @@
-// The vocabulary of flows.js. Each function returns a step, which is a function of the app driver.
+// The steps of the flows, and functions that create them. A step is a function of the app driver.
 import * as steps from '../browserApp/steps';
 
 export const pressButton = (key, values) => (app) => app.pressButton(key, values);
@@ -53,6 +53,10 @@ function replaceMethod({ methodPath, code }) {
     service[methodName] = method;
     resolve();
   };
+}
+
+export function waitForRefinement({ page }) {
+  return page.evaluate(async () => (await window.rendererPromise).refine());
 }
 
 export function waitForThumbnails({ page }) {

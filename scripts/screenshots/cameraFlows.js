@@ -18,11 +18,13 @@ import {
   waitForText,
   waitForThumbnails,
 } from './actions';
-import { failDatabase, holdGalleryQueries, showIcon, showSplash } from './launch';
+import { showIcon, showSplash } from './launch';
+import { failDatabase, holdGalleryQueries } from './pageSetup';
 import { defineMainState, defineState } from './state';
 
 const openConnect = [pressButton('gallery.connect'), waitForText('connect.heading')];
 const pressConnect = pressButton('connect.connect');
+const openShutter = [pressButton('gallery.shutter'), waitForText('shutter.ready')];
 const pressShutter = pressButton('shutter.button');
 const holdCalls = (...heldCalls) => configureCamera({ heldCalls });
 const failConnect = (code) => [
@@ -160,9 +162,8 @@ const SHUTTER_STATES = [
   defineState(
     'shutter-ready-without-photos',
     connectCamera,
-    waitForThumbnails,
-    pressButton('gallery.shutter'),
-    waitForText('shutter.ready'),
+    [1, 2, 3, 4, 5].map((number) => deleteOnCamera(`IMG_000${number}`)),
+    openShutter,
   ),
   defineState('shutter-waiting', holdMethod('camera.fireShutter'), pressShutter),
   defineMainState(
@@ -171,6 +172,9 @@ const SHUTTER_STATES = [
     pressShutter,
     pressShutter,
     waitForText('shutter.ready'),
+    goBack,
+    waitForThumbnails,
+    openShutter,
   ),
   defineState(
     'shutter-refused',
@@ -187,7 +191,7 @@ const SHUTTER_STATES = [
   defineState(
     'shutter-disconnected',
     goBack,
-    pressButton('gallery.shutter'),
+    openShutter,
     controlCamera('dropConnection'),
     waitForText('shutter.disconnected'),
   ),
@@ -211,6 +215,7 @@ export const CAMERA_FLOWS = [
         waitForError('unexpected'),
       ),
     ],
+    expectsErrors: true,
   },
   {
     states: [defineState('gallery-loading', waitForText('gallery.title'))],

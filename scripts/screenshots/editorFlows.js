@@ -15,10 +15,12 @@ import {
   toggleSwitch,
   waitForError,
   waitForProgress,
+  waitForRefinement,
   waitForText,
   waitForThumbnails,
   waitUntilHidden,
 } from './actions';
+import { exposeRenderer } from './pageSetup';
 import { defineMainState, defineState } from './state';
 
 const startImport = (photoName) => [
@@ -42,7 +44,7 @@ const EDITOR_STATES = [
     startImport('IMG_0005'),
     waitForText('editor.exportPhoto'),
   ),
-  defineMainState('editor-first-use-hint', restoreMethod, waitForEditor),
+  defineMainState('editor-first-use-hint', restoreMethod, waitForEditor, waitForRefinement),
   defineMainState('editor-focus', dismissHint),
   defineMainState('editor-info-sheet', pressButton('photoInfo.title')),
   defineMainState(
@@ -66,7 +68,7 @@ const EDITOR_STATES = [
     pressExport,
     waitForPermissionDialog,
   ),
-  defineState('editor-depth-overlay', pressButton('common.share'), toggleDepthOverlay),
+  defineState('editor-depth-overlay', pressButton('common.cancel'), toggleDepthOverlay),
   defineState('editor-zoomed', toggleDepthOverlay, pinchPicture),
   defineState(
     'editor-damaged-file',
@@ -90,6 +92,7 @@ const ANIMATE_STATES = [
     dismissHint,
     pressButton('editor.animate'),
     pressButton('animate.pause'),
+    waitForRefinement,
   ),
   defineMainState('animate-output', pressText('animate.tabs.output')),
   defineState(
@@ -139,8 +142,9 @@ export const EDITOR_FLOWS = [
         configureCamera({ model: 'gen2' }),
         startImport('IMG_0004'),
         dismissHint,
+        waitForRefinement,
       ),
     ],
   },
   { states: ANIMATE_STATES },
-];
+].map((flow) => ({ ...flow, prepare: exposeRenderer }));

@@ -22,22 +22,3 @@ export const showIcon = (app) =>
     `width: ${ICON_WIDTH}px; border-radius: 22%; outline: 1px solid #444`,
   );
 export const showSplash = (app) => showAsset(app, splash.image, `width: ${splash.imageWidth}px`);
-
-// These run in the page before the app's first render.
-
-export function failDatabase({ services }) {
-  services.sqlite.openDatabase = () => Promise.reject(new Error('Injected fault in openDatabase'));
-}
-
-export function holdGalleryQueries({ services: { sqlite } }) {
-  const { openDatabase } = sqlite;
-  sqlite.openDatabase = async () => {
-    const database = await openDatabase();
-    const getAllAsync = database.getAllAsync.bind(database);
-    database.getAllAsync = (...parameters) =>
-      document.querySelector('[data-testid=gallery]')
-        ? new Promise(() => {})
-        : getAllAsync(...parameters);
-    return database;
-  };
-}

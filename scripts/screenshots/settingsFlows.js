@@ -10,6 +10,7 @@ import {
   waitForFreeImports,
   waitForText,
 } from './actions';
+import { holdPrice } from './pageSetup';
 import { defineMainState, defineState } from './state';
 
 const openSettings = pressButton('titles.settings');
@@ -29,8 +30,8 @@ const SETTINGS_STATES = [
   defineMainState('settings-language', pressText('titles.language')),
   defineState('settings-privacy', goBack, pressText('titles.privacy')),
   defineState('settings-terms', goBack, pressText('titles.terms')),
-  defineState('paywall-price-loading', goBack, holdMethod('entitlements.getPrice'), openPaywall),
-  defineMainState('paywall-for-settings', restoreMethod, waitForPrice),
+
+  defineMainState('paywall-for-settings', goBack, openPaywall, waitForPrice),
   defineState(
     'paywall-nothing-to-restore',
     pressButton('subscription.restore'),
@@ -85,4 +86,8 @@ const QUOTA_STATES = [
   ),
 ];
 
-export const SETTINGS_FLOWS = [{ states: SETTINGS_STATES }, { states: QUOTA_STATES }];
+export const SETTINGS_FLOWS = [
+  { states: SETTINGS_STATES },
+  { states: [defineState('paywall-price-loading', openSettings, openPaywall)], prepare: holdPrice },
+  { states: QUOTA_STATES },
+];
