@@ -12,7 +12,9 @@ const DATABASE_PATH = `SQLite/${DATABASE_NAME}`;
  */
 export function createSqlite() {
   return {
-    openDatabase: () => openDatabaseAsync(DATABASE_NAME),
+    // App mounts again when Android recreates the activity. A cached connection would then be
+    // closed as soon as the first mount's object is garbage-collected.
+    openDatabase: () => openDatabaseAsync(DATABASE_NAME, { useNewConnection: true }),
     async quarantineDatabase() {
       const files = createFiles();
       await files.move(DATABASE_PATH, `${DATABASE_PATH}.corrupt`);

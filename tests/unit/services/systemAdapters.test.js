@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { saveToLibraryAsync } from 'expo-media-library/legacy';
+import { openDatabaseAsync } from 'expo-sqlite';
 import { Platform } from 'react-native';
 
 import { createCrypto } from '../../../services/crypto';
@@ -22,7 +23,7 @@ jest.mock('expo-media-library', () => ({
   requestPermissionsAsync: jest.fn(),
 }));
 jest.mock('expo-media-library/legacy', () => ({ saveToLibraryAsync: jest.fn() }));
-jest.mock('expo-sqlite', () => ({}));
+jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
 jest.mock('react-native', () => ({ Platform: {} }));
 
 const BYTES = Uint8Array.of(1, 2, 3);
@@ -36,6 +37,12 @@ test('computeSha1 keeps the leading zero of each byte', async () => {
   expect(await createCrypto().computeSha1(new TextEncoder().encode('abc'))).toBe(
     'a9993e364706816aba3e25717850c26c9cd0d89d',
   );
+});
+
+test("openDatabase does not share an earlier mount's connection", async () => {
+  await createSqlite().openDatabase();
+
+  expect(openDatabaseAsync).toHaveBeenCalledWith('refocal.db', { useNewConnection: true });
 });
 
 test('quarantineDatabase keeps the damaged file and removes its journal', async () => {
