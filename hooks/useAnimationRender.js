@@ -21,7 +21,7 @@ function getFailedState({ code = 'unexpected' }) {
 /**
  * Runs one render at a time, and cancels it on unmount. `status` is 'idle', 'rendering' (with
  * `fraction`), 'done' (with `output`) or 'failed' (with `errorCode`). `reset()` cancels a render
- * or dismisses its result.
+ * or dismisses its result. A change of `options` dismisses a failure.
  */
 export function useAnimationRender({ photo, edit, options, waitForRenderer }) {
   const services = useServices();
@@ -50,7 +50,7 @@ export function useAnimationRender({ photo, edit, options, waitForRenderer }) {
       );
       report({ status: 'done', output });
     } catch (error) {
-      report(getFailedState(error));
+      report({ ...getFailedState(error), options });
     }
   }
 
@@ -62,5 +62,6 @@ export function useAnimationRender({ photo, edit, options, waitForRenderer }) {
     await runJob(controllerRef.current.signal);
   }
 
-  return { ...state, start, reset };
+  const isStaleFailure = state.status === 'failed' && state.options !== options;
+  return { ...(isStaleFailure ? IDLE : state), start, reset };
 }

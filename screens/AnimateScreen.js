@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import AnimationResult from '../components/animate/AnimationResult';
+import { CROP_CORNER_RADIUS } from '../components/animate/CropFrame';
 import OptionsPanel from '../components/animate/OptionsPanel';
 import PictureFrame from '../components/animate/PictureFrame';
 import PlayButton from '../components/animate/PlayButton';
@@ -36,8 +37,12 @@ export default function AnimateScreen({ route }) {
   // The options stay mounted under the result, so Edit returns without developing the photo again.
   return (
     <View style={styles.screen}>
-      <View aria-hidden={isDone} style={styles.screen}>
-        <PictureFrame aspectRatio={photo.info.width / photo.info.height}>
+      {/* Flattening this view and restoring it would detach the GL view, and lose its context. */}
+      <View collapsable={false} aria-hidden={isDone} style={styles.screen}>
+        <PictureFrame
+          aspectRatio={photo.info.width / photo.info.height}
+          borderRadius={CROP_CORNER_RADIUS}
+        >
           {(size) => (
             <>
               <PhotoSurface {...surfaceProps} />

@@ -6,7 +6,7 @@ import { useLanguage } from '../../contexts/LanguageContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useOutputActions } from '../../hooks/useOutputActions';
 import { usePlayback } from '../../hooks/usePlayback';
-import { colors, spacing } from '../../theme';
+import { colors, radii, spacing } from '../../theme';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';
 import HeaderButton from '../HeaderButton';
@@ -44,7 +44,7 @@ export default function AnimationResult({ output, durationS, onEdit }) {
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.result]}>
-      <PictureFrame aspectRatio={output.width / output.height}>
+      <PictureFrame aspectRatio={output.width / output.height} borderRadius={radii.card}>
         {() => (
           <>
             <View

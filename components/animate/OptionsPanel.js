@@ -1,5 +1,5 @@
 import { memo, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useLanguage } from '../../contexts/LanguageContext';
 import {
@@ -28,7 +28,11 @@ const TILES_BY_OPTION = {
   },
 };
 
-function OptionRow({ name, ...controlProps }) {
+// Below this window height, labels move beside their controls so that all three rows stay visible.
+const COMPACT_HEIGHT_POINTS = 740;
+const MAX_COMPACT_FONT_SCALE = 1.2;
+
+function OptionRow({ name, isCompact, ...controlProps }) {
   const { t } = useLanguage();
   const label = t(`animate.options.${name}`);
   const tiles = TILES_BY_OPTION[name];
@@ -38,12 +42,21 @@ function OptionRow({ name, ...controlProps }) {
     label: translateChoice(t, name, value),
     icon: tiles?.[value].icon,
   }));
+  const control = <Control label={label} options={choices} {...controlProps} />;
+  if (isCompact && tiles) return control;
+
   return (
-    <View style={styles.row}>
-      <Text variant="caption" color="secondaryText" maxFontSizeMultiplier={1.5} numberOfLines={1}>
+    <View style={[styles.row, isCompact && styles.compactRow]}>
+      <Text
+        variant="caption"
+        color="secondaryText"
+        maxFontSizeMultiplier={1.5}
+        numberOfLines={1}
+        style={isCompact && styles.compactLabel}
+      >
         {label}
       </Text>
-      <Control label={label} options={choices} {...controlProps} />
+      <View style={isCompact && styles.compactControl}>{control}</View>
     </View>
   );
 }
@@ -51,6 +64,8 @@ function OptionRow({ name, ...controlProps }) {
 function OptionsPanel({ options, isDisabled, onChange }) {
   const { t } = useLanguage();
   const [tabName, setTabName] = useState('motion');
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height < COMPACT_HEIGHT_POINTS && fontScale <= MAX_COMPACT_FONT_SCALE;
   const tabs = Object.keys(OPTIONS_BY_TAB).map((name) => ({
     name,
     label: t(`animate.tabs.${name}`),
@@ -59,15 +74,17 @@ function OptionsPanel({ options, isDisabled, onChange }) {
     <View style={styles.panel}>
       <TabBar tabs={tabs} selectedName={tabName} onSelect={setTabName} />
       <ScrollView
+        key={tabName}
         alwaysBounceVertical={false}
         persistentScrollbar
         style={styles.scrollView}
-        contentContainerStyle={styles.rows}
+        contentContainerStyle={[styles.rows, isCompact && styles.compactRows]}
       >
         {OPTIONS_BY_TAB[tabName].map((name) => (
           <OptionRow
             key={name}
             name={name}
+            isCompact={isCompact}
             value={options[name]}
             isDisabled={isDisabled || (name === 'strength' && !hasPerspectiveMove(options))}
             onChange={(value) => onChange(name, value)}
@@ -92,4 +109,8 @@ const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, marginHorizontal: -spacing.screen },
   rows: { gap: spacing.md, paddingTop: spacing.md, paddingHorizontal: spacing.screen },
   row: { gap: 6 },
+  compactRows: { gap: spacing.sm, paddingTop: spacing.sm },
+  compactRow: { flexDirection: 'row', alignItems: 'center' },
+  compactLabel: { flex: 3 },
+  compactControl: { flex: 7 },
 });

@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, spacing } from '../../theme';
+import { colors, spacing } from '../../theme';
 import FittedPicture from '../FittedPicture';
 
 /** A FittedPicture with rounded corners, inside the screen's margins. */
-export default function PictureFrame({ aspectRatio, children }) {
+export default function PictureFrame({ aspectRatio, borderRadius, children }) {
   return (
     <View style={styles.bounds}>
       <FittedPicture aspectRatio={aspectRatio}>
-        {(size) => <View style={styles.frame}>{children(size)}</View>}
+        {(size) => <View style={[styles.frame, { borderRadius }]}>{children(size)}</View>}
       </FittedPicture>
     </View>
   );
@@ -16,11 +16,10 @@ export default function PictureFrame({ aspectRatio, children }) {
 
 const styles = StyleSheet.create({
   // On a short screen the options scroll instead of taking more of the picture's height.
-  bounds: { flex: 1, minHeight: '34%', marginHorizontal: spacing.screen },
+  bounds: { flex: 1, minHeight: 200, marginHorizontal: spacing.screen },
   frame: {
     flex: 1,
     overflow: 'hidden',
-    borderRadius: radii.control,
     backgroundColor: colors.surface,
   },
 });

@@ -53,6 +53,7 @@ export default function PreviewOverlay({ size, options, isDisabled, onChange }) 
   }
 
   function handlePan(change) {
+    if (isDisabled) return;
     setHasPanned(true);
     onChange('cropPan', (cropPan) => clamp(cropPan + change, 0, 1));
   }
@@ -78,9 +79,16 @@ export default function PreviewOverlay({ size, options, isDisabled, onChange }) 
           aria-label={t('animate.preview')}
           accessibilityActions={rackStep ? [{ name: 'activate', label: t(rackStep.textKey) }] : []}
           style={StyleSheet.absoluteFill}
-          onAccessibilityAction={() => handlePoint(rackStep.defaultPoint)}
+          onAccessibilityAction={() => rackStep && handlePoint(rackStep.defaultPoint)}
         />
-        {isCropped && <CropFrame crop={crop} pan={options.cropPan} onPan={handlePan} />}
+        {isCropped && (
+          <CropFrame
+            crop={crop}
+            pan={options.cropPan}
+            pictureWidth={size.width}
+            onPan={handlePan}
+          />
+        )}
         {points.map((point, index) => (
           <RackMarker key={index} point={point} number={index + 1} />
         ))}

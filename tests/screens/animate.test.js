@@ -58,7 +58,7 @@ describe('the options', () => {
 
     await chooseOptions('Motion', 'None');
 
-    expect(await screen.findByText(/^Nothing would move/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^Nothing moves/)).toBeOnTheScreen();
     expect(await findRenderButton()).toBeDisabled();
   });
 
@@ -116,6 +116,18 @@ describe('the picture', () => {
 
     const { options } = await renderAndShare(services);
     expect(options.rackPoints.map(({ x }) => x)).toEqual([1, 0.5]);
+  });
+
+  test('lets a screen reader set both rack points', async () => {
+    await renderAnimate();
+    await chooseOptions('Motion', 'Rack');
+
+    // TalkBack still sends the action once both points are set.
+    for (let count = 0; count < 3; count++) {
+      fireEvent(screen.getByLabelText('Animation preview'), 'accessibilityAction');
+    }
+
+    expect(await findRenderButton()).toBeEnabled();
   });
 
   test('moves the vertical crop with a drag, as far as the edge', async () => {
@@ -198,6 +210,17 @@ describe('a render', () => {
 
     expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
     expect(await findRenderButton()).toBeEnabled();
+  });
+
+  test('that failed is no longer reported once an option changes', async () => {
+    const services = await renderAnimate();
+    services.lightField.controls.failStep('renderAnimation', 'videoUnsupported');
+    await pressControl('Render');
+    await screen.findByRole('alert');
+
+    await chooseOptions('Output', 'GIF');
+
+    expect(screen.queryByRole('alert')).toBeNull();
   });
 
   test('that needs Pro starts by itself after the purchase', async () => {
