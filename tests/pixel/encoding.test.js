@@ -170,6 +170,7 @@ describe('a 2 s GIF with fixed focus', () => {
   });
 
   test('shows no banding in a smooth gradient', () => {
+    // Without dithering this is 2.5.
     expect(measureBanding(gif.frames[0], firstFrame)).toBeLessThan(1);
   });
 
