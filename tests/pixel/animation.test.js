@@ -1,0 +1,70 @@
+import { convertLambdaToFocus } from '../../modules/light-field/cameraModels';
+import { decodeGif } from '../support/decodeGif';
+import { setUpScenarios } from '../support/glHost';
+import {
+  measureHorizontalShift,
+  measureMaxChroma,
+  measureSharpness,
+} from '../support/rendering/imageMetrics';
+import { generateTestScene, SUBJECT, WALL } from '../support/rendering/testScene';
+
+const runScenario = setUpScenarios(require.resolve('../support/animationScenarios'));
+
+const GIF = { format: 'gif', durationS: 2 };
+const SWAY = {
+  ...GIF,
+  path: 'sway',
+  edit: { focus: convertLambdaToFocus(SUBJECT.lambda, 'gen1') },
+};
+const RACK = { ...GIF, path: 'none', focusMode: 'rack', rackPoints: [SUBJECT, WALL] };
+// Sway has covered half of its radius by this frame.
+const SWAY_FRAME_INDEX = 5;
+const MIDDLE_FRAME_INDEX = 15;
+
+const frames = {};
+
+beforeAll(async () => {
+  const clips = await runScenario('renderClips', {
+    containerBytes: generateTestScene(),
+    clips: {
+      real: { ...SWAY, strength: 'real' },
+      boosted: { ...SWAY, strength: 'boosted' },
+      rack: { ...RACK, edit: { saturation: -1 } },
+    },
+  });
+  for (const [name, { chunks }] of Object.entries(clips)) {
+    frames[name] = decodeGif(Buffer.concat(chunks)).frames;
+  }
+});
+
+function measureTravel(strength, patch) {
+  return measureHorizontalShift(frames[strength][0], frames[strength][SWAY_FRAME_INDEX], patch);
+}
+
+test.each(['real', 'boosted'])('a %s GIF keeps the focal plane within 0.5 px', (strength) => {
+  const shifts = [4, 8, 11, MIDDLE_FRAME_INDEX].map((index) =>
+    Math.abs(measureHorizontalShift(frames[strength][0], frames[strength][index], SUBJECT)),
+  );
+
+  expect(Math.max(...shifts)).toBeLessThan(0.5);
+});
+
+test('a Boosted GIF travels 3 x as far as a Real one, within 10 %', () => {
+  const ratio = measureTravel('boosted', WALL) / measureTravel('real', WALL);
+
+  expect(Math.abs(ratio / 3 - 1)).toBeLessThan(0.1);
+});
+
+test.each([
+  ['starts sharp on its first', SUBJECT, 0],
+  ['ends sharp on its second', WALL, MIDDLE_FRAME_INDEX],
+])('Rack %s point', (_, patch, frameIndex) => {
+  const values = frames.rack.map((frame) => measureSharpness(frame, patch));
+
+  expect(values[frameIndex]).toBeGreaterThan(0.98 * Math.max(...values));
+  expect(values[frameIndex]).toBeGreaterThan(1.25 * Math.min(...values));
+});
+
+test('saturation -1 makes every frame grey', () => {
+  expect(Math.max(...frames.rack.map(measureMaxChroma))).toBe(0);
+});
