@@ -1,9 +1,10 @@
 import { convertRgbToLrgb } from 'culori';
 
-import { createEdgePattern, generateLightField } from '../lightFields';
+import { createEdgePattern } from '../lightFields';
 import { getLuma } from '../rendering/imageMetrics';
 import { measureEdgeResponse } from './edgeResponse';
 import { createEnlargedCentralView } from './enlargedCentralView';
+import { generateRawPicture } from './rawPictures';
 
 const SENSOR_SIDE_PIXELS = { gen1: 320, gen2: 448 };
 /** About the shot noise of both cameras at ISO 200. */
@@ -21,7 +22,7 @@ export async function measureResolution(
 ) {
   const side = SENSOR_SIDE_PIXELS[model];
   const edge = { x: side / 2, y: side / 2, normalRadians: (normalDegrees * Math.PI) / 180 };
-  const lightField = generateLightField({
+  const raw = generateRawPicture({
     model,
     width: side,
     height: side,
@@ -30,14 +31,13 @@ export async function measureResolution(
     noiseLevel: NOISE_LEVEL,
   });
   const images = await runScenario('renderFocusedExports', {
-    containerBytes: lightField.containerBytes,
+    raw,
     lambda,
     detailOptionsList: extra,
   });
 
-  const measure = (getLevel) =>
-    measureEdgeResponse({ ...images[0], getLevel }, lightField.sensor, edge);
-  const baseline = measure(createEnlargedCentralView(lightField));
+  const measure = (getLevel) => measureEdgeResponse({ ...images[0], getLevel }, raw.sensor, edge);
+  const baseline = measure(createEnlargedCentralView(raw));
   const [sharpened, unsharpened] = images.map((image) =>
     measure(({ column, row }) => convertRgbToLrgb({ r: getLuma(image, column, row) / 255 }).r),
   );

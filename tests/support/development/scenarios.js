@@ -1,33 +1,109 @@
 import { createDefaultEdit } from '../../../models/edit';
 import { convertLambdaToFocus, getExportSize } from '../../../modules/light-field/cameraModels';
-import { estimateDepth, getLambdaRange } from '../../../modules/light-field/depth';
+import { DEPTH_GLSL, estimateDepth, getLambdaRange } from '../../../modules/light-field/depth';
 import { buildDetailLayer, developViews } from '../../../modules/light-field/development';
-import { createByteSource, readPicture } from '../../../modules/light-field/formats';
+import { createByteSource } from '../../../modules/light-field/formats';
+import { getMosaicSize } from '../../../modules/light-field/passes/unpack/mosaic';
+import {
+  drawFromPackedStrips,
+  PACKED_STRIP_GLSL,
+} from '../../../modules/light-field/passes/unpack/packedStrips';
 import { renderFrame } from '../../../modules/light-field/rendering/renderFrame';
 import { createScene } from '../../../modules/light-field/rendering/scene';
 
-export async function downloadImage(gpu, texture, layer) {
+const SENSOR_VALUES_PASS = {
+  name: 'sensorValues',
+  fragmentShader: /* glsl */ `
+${PACKED_STRIP_GLSL}
+uniform int rowInCell;
+out vec4 littleEndianPair;
+
+void main() {
+  ivec2 cell = ivec2(gl_FragCoord.xy);
+  uvec2 pair = uvec2(unpackPair(cell.x, 2 * cell.y + rowInCell));
+  littleEndianPair = vec4((pair.xxyy >> uvec4(0, 8, 0, 8)) & 255u) / 255.0;
+}
+`,
+};
+
+const CONSTANT_DEPTH_PASS = {
+  name: 'constantDepth',
+  fragmentShader: /* glsl */ `
+${DEPTH_GLSL}
+uniform float lambda;
+out vec4 depth;
+
+void main() {
+  depth = encodeDepth(lambda, 1.0);
+}
+`,
+};
+
+export const createPicture = ({ frame, rawBytes }) => ({
+  frame,
+  sensor: createByteSource(rawBytes),
+});
+
+async function downloadImage(gpu, texture, layer) {
   const { width, height } = texture;
   return { width, height, data: await gpu.download(texture, { layer }) };
 }
 
-export async function developPicture(gpu, containerBytes) {
-  const picture = await readPicture(createByteSource(containerBytes));
-  return { picture, views: await developViews(gpu, picture) };
+export function createConstantDepth(gpu, { width, height }, lambda) {
+  const texture = gpu.createTexture({ width, height, filter: 'nearest' });
+  gpu.draw(CONSTANT_DEPTH_PASS, { target: texture, uniforms: { lambda } });
+  return { texture, width, height };
 }
 
-/** Resolves to the views with an RGBA image of each layer, in place of the texture. */
-export async function developViewImages({ gpu }, { containerBytes }) {
-  const { texture, ...views } = (await developPicture(gpu, containerBytes)).views;
-  const images = [];
-  for (const layer of views.offsets.keys()) images.push(await downloadImage(gpu, texture, layer));
-  return { ...views, images };
+/** Resolves to the row-major values that the app's shader unpacks. */
+export async function unpackSensorValues({ gpu }, raw) {
+  const { width, height } = raw.frame;
+  const target = gpu.createTexture(getMosaicSize(raw.frame));
+  const values = new Uint16Array(width * height);
+  for (const rowInCell of [0, 1]) {
+    const options = { target, uniforms: { rowInCell } };
+    await drawFromPackedStrips(gpu, createPicture(raw), SENSOR_VALUES_PASS, options);
+    const rows = new Uint16Array((await gpu.download(target)).buffer);
+    for (let row = 0; row < target.height; row += 1) {
+      values.set(rows.subarray(row * width, (row + 1) * width), (2 * row + rowInCell) * width);
+    }
+  }
+  return values;
+}
+
+/** Develops each of `raws`, an object, to its views with an RGBA image of each in `images`. */
+export async function developViewImages({ gpu }, raws) {
+  const results = {};
+  for (const [name, raw] of Object.entries(raws)) {
+    const { texture, ...views } = await developViews(gpu, createPicture(raw));
+    const images = [];
+    for (const layer of views.offsets.keys()) images.push(await downloadImage(gpu, texture, layer));
+    results[name] = { ...views, frame: raw.frame, images };
+  }
+  return results;
+}
+
+/** Builds the detail layer of each of `cases`, an object, as if its depth were `assumedLambda`. */
+export async function buildDetailImages({ gpu }, cases) {
+  const results = {};
+  for (const [name, { raw, assumedLambda }] of Object.entries(cases)) {
+    const picture = createPicture(raw);
+    const views = await developViews(gpu, picture);
+    const depth = createConstantDepth(gpu, views, assumedLambda);
+    const detail = await buildDetailLayer(gpu, picture, views, depth);
+    results[name] = {
+      detail: await downloadImage(gpu, detail.texture),
+      centralView: await downloadImage(gpu, views.texture, 0),
+    };
+  }
+  return results;
 }
 
 /** Renders the export at full aperture, focused at `lambda`, for each of `detailOptionsList`. */
-export async function renderFocusedExports({ gpu }, { containerBytes, lambda, detailOptionsList }) {
-  const { picture, views } = await developPicture(gpu, containerBytes);
+export async function renderFocusedExports({ gpu }, { raw, lambda, detailOptionsList }) {
+  const picture = createPicture(raw);
   const sensorFrame = picture.frame;
+  const views = await developViews(gpu, picture);
   const lambdaRange = getLambdaRange(sensorFrame);
   const depth = await estimateDepth(gpu, views, { lambdaRange, quality: 'final' });
   const edit = createDefaultEdit(convertLambdaToFocus(lambda, sensorFrame.model));

@@ -47,13 +47,10 @@ function createSampler(planes, rayOffsets) {
   };
 }
 
-function displaceGrid({ model, width, height, grid }, { x = 0, y = 0, rotation = 0 }) {
+function displaceGrid(sensor, { x = 0, y = 0, rotation = 0 }) {
+  const { grid } = sensor;
   const offsetPixels = { x: grid.offsetPixels.x + x, y: grid.offsetPixels.y + y };
-  return createSensor(model, {
-    width,
-    height,
-    grid: { offsetPixels, rotation: grid.rotation + rotation },
-  });
+  return { ...sensor, grid: { ...grid, offsetPixels, rotation: grid.rotation + rotation } };
 }
 
 /**
@@ -61,7 +58,7 @@ function displaceGrid({ model, width, height, grid }, { x = 0, y = 0, rotation =
  *
  * @param {object} options Options not listed here, such as `orientation`, go to `writeLytroFile`.
  * @param {'gen1' | 'gen2'} [options.model]
- * @param {number} [options.width] Sensor pixels, a multiple of 16; `height` is even.
+ * @param {number} [options.width] Sensor pixels, a multiple of 4.
  * @param {{ lambda, pattern, mask? }[]} options.planes Patterns and masks are placed as the central
  *   view sees them, in sensor pixels. A ray that meets no plane is black.
  * @param {number} [options.rayCount] Rays that integrate each pixel over its area and its lenslet's.
@@ -69,6 +66,7 @@ function displaceGrid({ model, width, height, grid }, { x = 0, y = 0, rotation =
  * @param {number} [options.noiseLevel] Shot noise at the white level, as a fraction of it.
  * @param {{ x, y, value? }[]} [options.stuckPixels] `value` defaults to the white level.
  * @param {{ x?, y?, rotation? }} [options.gridError] The true grid minus the grid in the metadata.
+ * @param {object} [options.sensorOverrides] For `createSensor`, such as `bayerTile` or `wbGains`.
  * @returns The result of `writeLytroFile`, the true `sensor` and its `values`.
  */
 export function generateLightField({
@@ -80,9 +78,10 @@ export function generateLightField({
   noiseLevel = 0,
   stuckPixels = [],
   gridError = {},
+  sensorOverrides,
   ...capture
 }) {
-  const declaredSensor = createSensor(model, { width, height });
+  const declaredSensor = createSensor(model, { width, height, ...sensorOverrides });
   const sensor = displaceGrid(declaredSensor, gridError);
   const sampleRadiance = createSampler(planes, createRayOffsets(rayCount, sensor.pitchPixels));
   const values = exposeSensor(sensor, sampleRadiance, { noiseLevel });
