@@ -2,12 +2,16 @@ import { createDirectoryRollLoader } from './directoryRoll';
 import { loadGeneratedRoll, renderAllScenes } from './generatedRoll';
 import { ROLL_PATH } from './rollClient';
 import { createRollResponse } from './rollResponse';
+import { removeStaleFiles } from './sceneCache';
 
 function selectRollLoader() {
   const directory = process.env.CAMERA_ROLL_DIRECTORY;
   if (directory) return createDirectoryRollLoader(directory);
   // A person is about to tap Connect. Automated runs render a scene only if they request it.
-  if (!process.env.CI) renderAllScenes().catch(console.error);
+  if (!process.env.CI) {
+    removeStaleFiles();
+    renderAllScenes().catch(console.error);
+  }
   return loadGeneratedRoll;
 }
 

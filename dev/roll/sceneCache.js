@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { existsSync, mkdirSync } from 'node:fs';
+import { existsSync, mkdirSync, readdirSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import { Worker } from 'node:worker_threads';
 
@@ -9,6 +9,7 @@ import { buildSync } from 'esbuild';
 import { computeSha1 } from '../scenes/container';
 
 const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
+const CACHE_ROOT = path.join(ROOT_DIRECTORY, '.cache/scenes');
 const MAX_WORKER_COUNT = 2;
 // An import waits for its photo, whereas scenes are rendered ahead of need.
 const JOB_PRIORITIES = { exposePhoto: 1, renderScene: 0 };
@@ -25,10 +26,19 @@ const workerSource = buildSync({
 }).outputFiles[0].text;
 
 // The directory is named after the generator's code, so editing a scene invalidates its files.
-const cacheDirectory = path.join(ROOT_DIRECTORY, '.cache/scenes', computeSha1(workerSource));
+const cacheDirectory = path.join(CACHE_ROOT, computeSha1(workerSource));
 
 export function getCachePath(fileName) {
   return path.join(cacheDirectory, fileName);
+}
+
+/** Removes the files that earlier versions of the generator wrote. */
+export function removeStaleFiles() {
+  mkdirSync(CACHE_ROOT, { recursive: true });
+  for (const name of readdirSync(CACHE_ROOT)) {
+    const directory = path.join(CACHE_ROOT, name);
+    if (directory !== cacheDirectory) rmSync(directory, { recursive: true });
+  }
 }
 
 async function runWorker(workerData) {

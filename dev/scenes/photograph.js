@@ -6,7 +6,7 @@ import { createSrgbImage } from './srgb';
 
 // The sensor is underexposed, like a real one, so that highlights stay bright when they blur.
 const MAX_RADIANCE = 3;
-const EXPOSURE_STOPS = 1.9;
+const EXPOSURE_STOPS = 2.1;
 const NOISE_LEVEL = 0.006;
 const THUMBNAIL_HEIGHT = 384;
 const VIEW_COUNT_BY_RING = [4, 11, 18];
@@ -31,7 +31,7 @@ export function exposeLayeredImage(image, sensor, noiseSeed) {
 /** Like a camera's own preview: exposed, with deeper shadows and a shoulder in the highlights. */
 function applyToneCurve(radiance) {
   const exposed = (Math.max(0, radiance) / MAX_RADIANCE) * 2 ** EXPOSURE_STOPS;
-  return Math.tanh(1.25 * exposed ** 1.2);
+  return Math.tanh(exposed ** 1.17);
 }
 
 function listViews(apertureRadius) {

@@ -65,8 +65,8 @@ function createMushroom(capProfile, random) {
   const head = [
     createPart(cap, {
       color: getCapColor,
-      roughness: 0.33,
-      bump: { frequency: 3, strength: 0.25 },
+      roughness: 0.36,
+      bump: { frequency: 4.5, strength: 0.45 },
     }),
     createPart(
       deformShape(cap, ([x, y, z]) => [0.98 * x, y - 0.22, 0.98 * z]),
@@ -130,16 +130,17 @@ function createFern(random) {
 }
 
 function createLitter(random) {
+  const crumple = ([x, y, z]) => [x, y, z - 0.8 * getNoise(1.3 * x, 1.3 * y, 0)];
+  const getDeadLeafColor = ({ position: [x, y, z] }) =>
+    mix([0.1, 0.03, 0.008], [0.55, 0.24, 0.025], smoothstep(0.3, 0.75, getFractalNoise(x, y, z)));
   return createModels(230, (index) => {
     const [x, , z] = pickPoint(random, [0, 0, 62], [110, 0, 112]);
     const isGrass = index % 2 === 0;
     const shape = isGrass
       ? createLeaf({ length: 4 + 7 * random(), width: 0.25, bend: 0.4 + random(), fold: 0 })
-      : createLeaf({ length: 4.6, width: 2.8, bend: 1.2, taper: 0.7 });
-    const color = isGrass
-      ? [0.25, 0.36, 0.04]
-      : mix([0.3, 0.07, 0.01], [0.7, 0.36, 0.03], random());
-    const rotation = [isGrass ? 0 : 40, 360 * random(), 0];
+      : deformShape(createLeaf({ length: 4.4, width: 2.8, bend: 0.5, taper: 0.7 }), crumple);
+    const color = isGrass ? [0.25, 0.36, 0.04] : getDeadLeafColor;
+    const rotation = [isGrass ? 0 : 52, 360 * random(), 0];
     return standOnGround(createPart(shape, { color, translucency: 0.8 }), x, z, { rotation });
   });
 }

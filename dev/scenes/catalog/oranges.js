@@ -54,7 +54,7 @@ function createHalfOrange() {
   const pulp = {
     color: getPulpColor,
     roughness: 0.22,
-    reflectance: 0.004,
+    reflectance: 0.009,
     bump: { frequency: 5, strength: 0.7 },
   };
   return [createPart(hemisphere, ORANGE_PEEL), createPart(createLathe('4,0 2,0.05 0,0', 56), pulp)];
@@ -78,11 +78,12 @@ function createCitrusLeaf(position, rotation) {
   function getColor({ u, v }) {
     const across = Math.abs(u - 0.5);
     const sideVeins = smoothstep(0.85, 1, Math.sin(50 * (v - 0.4 * across)));
-    const veins = Math.max(smoothstep(0.035, 0.01, across), 0.3 * sideVeins);
-    return mix([0.025, 0.1, 0.012], [0.2, 0.33, 0.05], veins);
+    const veins = Math.max(smoothstep(0.035, 0.01, across), 0.18 * sideVeins);
+    const blade = mix([0.012, 0.05, 0.008], [0.06, 0.15, 0.014], getFractalNoise(5 * u, 9 * v, 0));
+    return mix(blade, [0.17, 0.27, 0.04], veins);
   }
-  const shape = createLeaf({ length: 7.5, width: 3.3, bend: 0.9, rowCount: 20 });
-  const material = { color: getColor, roughness: 0.35, reflectance: 0.02, translucency: 0.8 };
+  const shape = createLeaf({ length: 6, width: 2.6, bend: 0.8, rowCount: 20 });
+  const material = { color: getColor, roughness: 0.4, reflectance: 0.04, translucency: 0.8 };
   return transformModel(createPart(shape, material), { position, rotation });
 }
 
@@ -150,9 +151,9 @@ function createModel() {
   return [
     transformModel(table, { rotation: [0, -14, 0], position: [0, 0, 2] }),
     transformModel(createHalfOrange(), { position: [-3.2, 3.7, -1], rotation: [-58, 14, 0] }),
-    transformModel(createOrange(), { position: [4.4, 3.75, 5], rotation: [-16, 0, -8] }),
-    createCitrusLeaf([4.9, 7.8, 3.9], [-35, 10, -80]),
-    createCitrusLeaf([1.5, 0.2, -3], [66, 115, 0]),
+    transformModel(createOrange(), { position: [4.4, 3.85, 5], rotation: [-16, 0, -8] }),
+    createCitrusLeaf([4.9, 7.8, 3.9], [-35, 30, -66]),
+    createCitrusLeaf([2, 0.1, -2.5], [67, 115, 0]),
     transformModel(createLemon(), { position: [14, 3.4, 24], rotation: [0, 25, 86] }),
     transformModel(createHalfOrange(), { position: [-17, 3.9, 15], rotation: [-25, -40, 0] }),
     transformModel(createOrange(), { position: [24, 3.8, 44], rotation: [-30, 0, 50] }),
