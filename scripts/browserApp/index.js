@@ -12,6 +12,7 @@ const DEVICES = {
   phone: { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } },
   smallPhone: { viewport: { width: 360, height: 640 }, insets: { top: 24, bottom: 0 } },
   tablet: { viewport: { width: 820, height: 1180 }, insets: { top: 24, bottom: 20 } },
+  desktop: { viewport: { width: 1280, height: 800 }, insets: {} },
 };
 
 /**

@@ -52,3 +52,13 @@ test('check 12: Shutter adds a Camera tile within 10 s', async () => {
     /Camera$/,
   );
 });
+
+test('in a wide window the grid fits the phone-width app beside the control panel', async () => {
+  const app = await openApp({ device: 'desktop' });
+
+  await connectCamera(app);
+
+  const appBox = await app.page.locator('#root').boundingBox();
+  const tileBox = await getTiles(app).nth(2).boundingBox();
+  expect(tileBox.x + tileBox.width).toBeCloseTo(appBox.x + appBox.width, 0);
+});
