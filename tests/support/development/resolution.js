@@ -15,11 +15,7 @@ const RAY_COUNT = 64;
  * Exports a generated slanted edge at `lambda`, and compares its MTF50 with that of the enlarged
  * central view. `runScenario` runs the exports of ./scenarios.js.
  */
-export async function measureResolution(
-  runScenario,
-  { model, lambda, normalDegrees },
-  extra = [{}, { isSharpened: false }],
-) {
+export async function measureResolution(runScenario, { model, lambda, normalDegrees }) {
   const side = SENSOR_SIDE_PIXELS[model];
   const edge = { x: side / 2, y: side / 2, normalRadians: (normalDegrees * Math.PI) / 180 };
   const raw = generateRawPicture({
@@ -33,7 +29,7 @@ export async function measureResolution(
   const images = await runScenario('renderFocusedExports', {
     raw,
     lambda,
-    detailOptionsList: extra,
+    detailOptionsList: [{}, { isSharpened: false }],
   });
 
   const measure = (getLevel) => measureEdgeResponse({ ...images[0], getLevel }, raw.sensor, edge);
