@@ -10,10 +10,12 @@ const EMPTY_JPEG = Uint8Array.of(0xff, 0xd8, 0xff, 0xd9);
 
 const { containerBytes } = createSmallPhoto('gen1', { sensor: { width: 96, height: 96 } });
 
-/** Switches the calling test file to fake timers and animation frames. A GPU step takes 1 ms. */
+/** Switches the calling test file to fake timers and animation frames. Each GPU step yields for 1 ms. */
 export function setUpPhoneTimers() {
   beforeEach(() => {
     jest.useFakeTimers();
+    let elapsedMs = 0;
+    jest.spyOn(performance, 'now').mockImplementation(() => (elapsedMs += FRAME_INTERVAL_MS));
     const setFakeTimeout = setTimeout;
     jest
       .spyOn(global, 'setTimeout')

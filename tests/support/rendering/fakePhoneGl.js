@@ -8,7 +8,7 @@ const BLOCKING_METHOD = /^(get[A-Z]|flushEXP|readPixels|checkFramebufferStatus)/
  * - `violations`: calls that would freeze or corrupt a phone
  * - `screenViewports`: the [width, height] of each presented frame
  *
- * and a test may set its `isDestroyed` and `errorCode`.
+ * and a test may set its `isTeardownQueued`, `isDestroyed` and `errorCode`.
  */
 export function createFakePhoneGl(appState, { supportsWebGL2 = true, maxTextureSize = 4096 } = {}) {
   const state = {
@@ -16,6 +16,7 @@ export function createFakePhoneGl(appState, { supportsWebGL2 = true, maxTextureS
     violations: [],
     screenViewports: [],
     drawCount: 0,
+    isTeardownQueued: false,
     isDestroyed: false,
     errorCode: CONSTANTS.NO_ERROR,
   };
@@ -33,6 +34,9 @@ export function createFakePhoneGl(appState, { supportsWebGL2 = true, maxTextureS
     if (state.isDestroyed) return undefined;
     if (BLOCKING_METHOD.test(name) && !appState.isActive()) {
       state.violations.push(`${name} while the app is inactive`);
+    }
+    if (BLOCKING_METHOD.test(name) && state.isTeardownQueued) {
+      state.violations.push(`${name} behind the teardown`);
     }
     if (name.startsWith('delete') && !state.liveObjects.delete(args[0])) {
       state.violations.push(`${name} of a deleted object`);

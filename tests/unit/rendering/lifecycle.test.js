@@ -92,6 +92,16 @@ describe('while the app is inactive', () => {
     expect(gl.state.violations).toEqual([]);
   });
 
+  test('no headless context is created', async () => {
+    const { appState, headlessGls, openRenderer } = createFakePhone();
+    appState.setActive(false);
+
+    openRenderer({ gl: undefined });
+    await jest.runAllTimersAsync();
+
+    expect(headlessGls.size).toBe(0);
+  });
+
   test('a preview waits until the app is active', async () => {
     const { renderer, appState, gl } = await openOnPhone();
     appState.setActive(false);
@@ -224,6 +234,18 @@ describe('opening', () => {
     await expect(runToCompletion(opening)).rejects.toMatchObject({ code: 'cancelled' });
     expect(gl.state.liveObjects.size).toBe(0);
   });
+});
+
+test('dispose makes no blocking call, which would deadlock behind the teardown of the view', async () => {
+  const { renderer, gl } = await openOnPhone();
+  const refinement = Promise.allSettled([renderer.refine()]);
+  await jest.advanceTimersByTimeAsync(3);
+  renderer.requestPreview(EDIT, VIEW);
+  gl.state.isTeardownQueued = true;
+
+  await runToCompletion(Promise.all([renderer.dispose(), refinement]));
+
+  expect(gl.state.violations).toEqual([]);
 });
 
 test('dispose destroys a headless context', async () => {
