@@ -63,6 +63,8 @@ module.exports = {
       ].map(qualifyPermission),
     },
     plugins: [
+      // Without the scene life cycle, an app built with Xcode 27 crashes at launch.
+      ['expo-build-properties', { ios: { enableSceneSupport: true } }],
       // Without supportsRTL: on iOS that option resets I18nManager to the phone's language at launch.
       ['expo-localization', { supportedLocales: { ios: languageCodes } }],
       [

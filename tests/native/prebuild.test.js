@@ -13,6 +13,7 @@ import {
 
 const PREBUILD_INPUTS = ['app.config.js', 'package.json', 'assets', 'locales', 'modules'];
 const MANIFEST_PATH = 'src/main/AndroidManifest.xml';
+const LOCAL_NETWORK_PERMISSION_API_LEVEL = 37;
 
 const projectDirectory = createTemporaryDirectory();
 const iosDirectory = path.join(projectDirectory, 'ios/Refocal');
@@ -40,6 +41,13 @@ describe('iOS', () => {
       'NSLocalNetworkUsageDescription',
       'NSPhotoLibraryAddUsageDescription',
     ]);
+  });
+
+  test('adopts the scene life cycle, without which a build with Xcode 27 crashes at launch', () => {
+    expect(readText(iosDirectory, 'Info.plist')).toMatch(
+      /UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate/,
+    );
+    expect(readText(iosDirectory, 'AppDelegate.swift')).toContain('ExpoReactNativeFactoryProvider');
   });
 
   test('has no code-signing entitlements', () => {
@@ -102,6 +110,13 @@ describe('Android', () => {
         'com.android.vending.BILLING',
       ],
     );
+  });
+
+  test('targets an API level at which sockets to the camera need no runtime permission', () => {
+    const catalog = readText(ROOT_DIRECTORY, 'node_modules/react-native/gradle/libs.versions.toml');
+    const [, targetApiLevel] = catalog.match(/targetSdk = "(\d+)"/);
+
+    expect(Number(targetApiLevel)).toBeLessThan(LOCAL_NETWORK_PERMISSION_API_LEVEL);
   });
 
   test('supports right-to-left layout', () => {
