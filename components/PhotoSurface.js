@@ -1,13 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
 import { GLView } from 'expo-gl';
-import { useEffect } from 'react';
+import { useLayoutEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import Thumbnail from './Thumbnail';
 
 /** Reports each new context, and null when the view unmounts, for which GLView has no event. */
 function ContextView({ onContextChange }) {
-  useEffect(() => () => onContextChange(null), [onContextChange]);
+  // On iOS a blocking GL call during the native view's teardown deadlocks, so the renderer must
+  // stop within the commit that removes the view. A passive effect would run too late.
+  useLayoutEffect(() => () => onContextChange(null), [onContextChange]);
   return (
     <GLView msaaSamples={0} style={StyleSheet.absoluteFill} onContextCreate={onContextChange} />
   );

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { PixelRatio } from 'react-native';
 
 import { useServices } from '../contexts/ServicesContext';
@@ -9,18 +9,14 @@ import { useStoreValue } from './useStoreValue';
 /**
  * Opens a renderer for `photo` on each GL context of `<PhotoSurface {...surfaceProps} />`.
  * `renderer` is null while there is none, such as behind another screen. `drawFrame` changes
- * identity whenever the surface must be drawn again.
+ * identity whenever the surface must be drawn again. The photo is fixed for the component's lifetime.
  */
 export function usePhotoRenderer(photo) {
   const services = useServices();
-  const [session] = useState(() => createRendererSession(services));
+  const [session] = useState(() => createRendererSession(services, photo));
   const { renderer, error, isRefined } = useStoreValue(session, (state) => state);
-  const [gl, setGl] = useState(null);
   const [contextKey, setContextKey] = useState(0);
   const [size, handleLayout] = useLayoutSize();
-
-  const openRenderer = useEffectEvent(() => session.openRenderer(gl, photo));
-  useEffect(() => (gl ? openRenderer() : undefined), [gl, photo.id]);
 
   const drawFrame = useCallback(
     (frame, { isInteractive = false } = {}) => {
@@ -34,7 +30,7 @@ export function usePhotoRenderer(photo) {
   );
 
   function retry() {
-    session.reset();
+    session.clearError();
     setContextKey((key) => key + 1);
   }
 
@@ -50,7 +46,7 @@ export function usePhotoRenderer(photo) {
       contextKey,
       hasSize: size !== null,
       onLayout: handleLayout,
-      onContextChange: setGl,
+      onContextChange: session.setContext,
     },
   };
 }

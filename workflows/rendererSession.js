@@ -3,40 +3,47 @@ import { createPhotoStorage } from './createPhotoStorage';
 
 const CLOSED_STATE = { renderer: null, error: null, isRefined: false };
 
-/** Tracks a screen's renderer across the GL contexts that the phone creates and destroys. */
-export function createRendererSession(services) {
+/** Keeps a renderer open for `photo` across the GL contexts that the phone creates and destroys. */
+export function createRendererSession(services, photo) {
   const { getState, setState, subscribe } = createStore(CLOSED_STATE);
+  let controller = null;
 
-  async function runRenderer(gl, photo, signal, onPreviewError) {
-    const storage = await createPhotoStorage(services, photo);
-    const renderer = await services.lightField.openRenderer({
-      gl,
-      storage,
-      signal,
-      onPreviewError,
-    });
-    if (signal.aborted) {
-      await renderer.dispose();
-      return;
+  async function runRenderer(gl, signal) {
+    function handleError(error) {
+      if (!signal.aborted) setState({ renderer: null, error });
     }
-    signal.addEventListener('abort', () => renderer.dispose());
-    setState({ renderer });
-    await renderer.refine();
-    if (!signal.aborted) setState({ isRefined: true });
+
+    try {
+      const storage = await createPhotoStorage(services, photo);
+      const renderer = await services.lightField.openRenderer({
+        gl,
+        storage,
+        signal,
+        onPreviewError: handleError,
+      });
+      if (signal.aborted) {
+        await renderer.dispose();
+        return;
+      }
+      signal.addEventListener('abort', () => renderer.dispose());
+      setState({ renderer });
+      await renderer.refine();
+      if (!signal.aborted) setState({ isRefined: true });
+    } catch (error) {
+      handleError(error);
+    }
   }
 
-  /** Opens and refines `photo` on `gl`. Returns the function that closes it. */
-  function openRenderer(gl, photo) {
-    const controller = new AbortController();
-    setState(CLOSED_STATE);
-    function handleError(error) {
-      if (!controller.signal.aborted) setState({ renderer: null, error });
-    }
-    runRenderer(gl, photo, controller.signal, handleError).catch(handleError);
-    return () => {
-      controller.abort();
+  /** Stops all use of the previous context before it returns. `gl` is null if there is no new one. */
+  function setContext(gl) {
+    controller?.abort();
+    if (!gl) {
       setState({ renderer: null, isRefined: false });
-    };
+      return;
+    }
+    controller = new AbortController();
+    setState(CLOSED_STATE);
+    runRenderer(gl, controller.signal);
   }
 
   /** An action that resumes after the Paywall waits here for the screen's new context. */
@@ -56,8 +63,8 @@ export function createRendererSession(services) {
   return {
     getState,
     subscribe,
-    openRenderer,
+    setContext,
     waitForRenderer,
-    reset: () => setState(CLOSED_STATE),
+    clearError: () => setState({ error: null }),
   };
 }
