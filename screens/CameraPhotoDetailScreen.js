@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useLayoutEffect } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import Button from '../components/Button';
 import EmptyState from '../components/EmptyState';
@@ -18,12 +18,8 @@ import { useCameraFileSize } from '../hooks/useCameraFileSize';
 import { hasJobSucceeded } from '../models/importJob';
 import { radii, spacing } from '../theme';
 
-/** Leaves room for the details and the progress on a small phone. */
-const THUMBNAIL_WINDOW_FRACTION = 0.42;
-
 export default function CameraPhotoDetailScreen({ navigation, route }) {
   const { t } = useLanguage();
-  const { height: windowHeight } = useWindowDimensions();
   const isFocused = useIsFocused();
   const photo = usePhoto(route.params.photoId);
   const job = useImportJob(route.params.photoId);
@@ -62,10 +58,7 @@ export default function CameraPhotoDetailScreen({ navigation, route }) {
 
   return (
     <ScreenLayout footer={<ImportActions photo={photo} isCameraConnected={isCameraConnected} />}>
-      <Thumbnail
-        photo={photo}
-        style={[styles.thumbnail, { height: windowHeight * THUMBNAIL_WINDOW_FRACTION }]}
-      >
+      <Thumbnail photo={photo} style={styles.thumbnail}>
         <StateBadge state={photo.state} inset={spacing.md} />
       </Thumbnail>
       <PhotoDetails photo={photo} sizeBytes={sizeBytes} />
@@ -74,5 +67,5 @@ export default function CameraPhotoDetailScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  thumbnail: { borderRadius: radii.card },
+  thumbnail: { flexGrow: 1, minHeight: 120, maxHeight: 358, borderRadius: radii.card },
 });

@@ -9,6 +9,7 @@ import EditorHeaderActions from '../components/editor/EditorHeaderActions';
 import EditorPicture from '../components/editor/EditorPicture';
 import GestureHint from '../components/editor/GestureHint';
 import InfoSheet from '../components/editor/InfoSheet';
+import OriginalActions from '../components/editor/OriginalActions';
 import FatalError from '../components/FatalError';
 import FittedPicture from '../components/FittedPicture';
 import ScreenFooter from '../components/ScreenFooter';
@@ -56,11 +57,7 @@ function Editor({ photo }) {
     <View style={styles.fill}>
       {errorCode ? (
         <FatalError code={errorCode} onRetry={retry}>
-          <Button
-            variant="plain"
-            label={t('photoInfo.title')}
-            onPress={() => setIsInfoVisible(true)}
-          />
+          <OriginalActions photo={photo} />
         </FatalError>
       ) : (
         <>

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ActivityIndicator, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import Button from '../components/Button';
 import EmptyState from '../components/EmptyState';
@@ -18,6 +18,7 @@ import { useLanguage } from '../contexts/LanguageContext';
 import { usePhotos } from '../contexts/PhotosContext';
 import { useBackgroundDevelopment } from '../hooks/useBackgroundDevelopment';
 import { useFileImport } from '../hooks/useFileImport';
+import { useLayoutSize } from '../hooks/useLayoutSize';
 import { useSelection } from '../hooks/useSelection';
 import { isOnPhone } from '../models/photo';
 import { colors } from '../theme';
@@ -25,13 +26,15 @@ import { colors } from '../theme';
 export default function GalleryScreen({ navigation }) {
   const { t } = useLanguage();
   const insets = useSafeAreaInsets();
-  const { width } = useSafeAreaFrame();
+  const windowSize = useWindowDimensions();
+  const [layoutSize, handleLayout] = useLayoutSize();
   const { photos, isLoading } = usePhotos();
-  const isConnected = useCameraSession().state === 'connected';
+  const session = useCameraSession();
   const { importFiles, isPicking } = useFileImport();
   const { selectedIds, isSelecting, togglePhotos, startSelection, endSelection } = useSelection();
   useBackgroundDevelopment(useIsFocused());
 
+  const isConnected = session.state === 'connected';
   const hasPhotos = photos.length > 0;
   const isEmpty = !isLoading && !hasPhotos;
   const selectedPhotos = isSelecting ? photos.filter((photo) => selectedIds.has(photo.id)) : [];
@@ -52,12 +55,17 @@ export default function GalleryScreen({ navigation }) {
     <Button
       icon="wifi"
       label={t('gallery.connect')}
+      isBusy={session.state === 'connecting'}
       onPress={() => navigation.navigate('Connect')}
     />
   );
 
   return (
-    <View testID="gallery" style={[styles.fill, { paddingTop: insets.top }]}>
+    <View
+      testID="gallery"
+      style={[styles.fill, { paddingTop: insets.top }]}
+      onLayout={handleLayout}
+    >
       {isSelecting ? (
         <GalleryHeader title={t('gallery.selected', { count: selectedPhotos.length })}>
           <HeaderButton label={t('common.done')} onPress={endSelection} />
@@ -101,7 +109,7 @@ export default function GalleryScreen({ navigation }) {
       )}
       {hasPhotos && (
         <PhotoGrid
-          width={width}
+          width={(layoutSize ?? windowSize).width}
           selectedIds={selectedIds}
           onPressPhoto={handlePressPhoto}
           onTogglePhotos={togglePhotos}

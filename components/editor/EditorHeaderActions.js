@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useLanguage } from '../../contexts/LanguageContext';
 import { useStoreValue } from '../../hooks/useStoreValue';
 import { getEdit, isEdited } from '../../models/editorState';
+import { spacing } from '../../theme';
 import { showToast } from '../../utils/toast';
 import HeaderButton from '../HeaderButton';
 import IconButton from '../IconButton';
@@ -25,6 +26,7 @@ export default function EditorHeaderActions({ store, isReady, onShowInfo }) {
       <IconButton
         icon="information-circle-outline"
         label={t('photoInfo.title')}
+        style={styles.info}
         onPress={onShowInfo}
       />
       <HeaderButton
@@ -38,4 +40,5 @@ export default function EditorHeaderActions({ store, isReady, onShowInfo }) {
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', alignItems: 'center' },
+  info: { marginEnd: -spacing.md },
 });

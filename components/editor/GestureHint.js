@@ -66,11 +66,12 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   gesture: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     alignItems: 'center',
     gap: spacing.xs,
-    paddingHorizontal: 2,
+    paddingHorizontal: spacing.xs,
     pointerEvents: 'none',
   },
-  close: { alignSelf: 'center' },
+  close: { alignSelf: 'center', marginStart: -spacing.md },
 });

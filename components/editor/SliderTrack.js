@@ -40,7 +40,8 @@ export default function SliderTrack({
   children,
 }) {
   const isRtl = useLanguage().direction === 'rtl';
-  const isMirroredByUiKit = useIsMirroredByUiKit();
+  const isInverted = useIsMirroredByUiKit() !== isRtl;
+  const orientFraction = (value) => (isInverted ? 1 - value : value);
   return (
     <DirectionView aria-hidden direction="ltr" style={styles.container}>
       <View style={[styles.trackArea, isRtl && styles.mirrored]}>
@@ -53,18 +54,17 @@ export default function SliderTrack({
       </View>
       <Slider
         testID={testID}
-        value={fraction}
+        value={orientFraction(fraction)}
         // Without a step, Android divides the range into only 128 positions.
         step={0.001}
         disabled={isDisabled}
-        inverted={isRtl !== isMirroredByUiKit}
         tapToSeek
         thumbSize={THUMB_SIZE}
         thumbTintColor={colors.text}
         minimumTrackTintColor="transparent"
         maximumTrackTintColor="transparent"
         style={styles.slider}
-        onValueChange={onChange}
+        onValueChange={(value) => onChange(orientFraction(value))}
       />
     </DirectionView>
   );

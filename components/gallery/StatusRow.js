@@ -24,7 +24,7 @@ export default function StatusRow() {
         <ConnectionPill />
       </Touchable>
       <Touchable
-        style={styles.target}
+        style={[styles.target, styles.shrinking]}
         onPress={() => (isPro ? navigation.navigate('Settings') : requestPro('settings'))}
       >
         <Pill>
@@ -33,7 +33,8 @@ export default function StatusRow() {
             color="accent"
             maxFontSizeMultiplier={1.5}
             isTabular
-            style={styles.label}
+            isCentered
+            style={styles.shrinking}
           >
             {isPro
               ? t('gallery.pro')
@@ -48,17 +49,16 @@ export default function StatusRow() {
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     justifyContent: 'space-between',
-    columnGap: spacing.xs,
+    columnGap: spacing.sm,
     marginTop: -spacing.xs,
     paddingHorizontal: spacing.screen,
   },
   target: {
     minWidth: sizes.touchTarget,
-    maxWidth: '100%',
+    maxWidth: '60%',
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
   },
-  label: { flexShrink: 1 },
+  shrinking: { flexShrink: 1 },
 });
