@@ -5,7 +5,7 @@ import { AppError } from '../utils/AppError';
 import { assertExportAllowed } from './assertExportAllowed';
 import { discardFiles, requireFileSize, withTemporaryFile } from './fileOperations';
 
-// The largest output, a 6 s vertical GIF of a detailed scene, is below this size.
+// Room for the largest kind of output, a 6 s vertical GIF, which takes about 20 MB.
 const REQUIRED_FREE_BYTES = 40e6;
 
 async function assertEnoughStorage({ files }) {

@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
-    padding: spacing.xs,
+    paddingVertical: spacing.xs,
     borderRadius: radii.button,
     borderWidth: 1.5,
     borderColor: colors.surface,

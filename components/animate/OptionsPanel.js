@@ -28,9 +28,8 @@ const TILES_BY_OPTION = {
   },
 };
 
-// Below this window height, labels move beside their controls so that all three rows stay visible.
+// In a shorter window, gaps shrink and the tiles lose their heading, so all three rows show.
 const COMPACT_HEIGHT_POINTS = 740;
-const MAX_COMPACT_FONT_SCALE = 1.2;
 
 function OptionRow({ name, isCompact, ...controlProps }) {
   const { t } = useLanguage();
@@ -47,16 +46,10 @@ function OptionRow({ name, isCompact, ...controlProps }) {
 
   return (
     <View style={[styles.row, isCompact && styles.compactRow]}>
-      <Text
-        variant="caption"
-        color="secondaryText"
-        maxFontSizeMultiplier={1.5}
-        numberOfLines={1}
-        style={isCompact && styles.compactLabel}
-      >
+      <Text variant="caption" color="secondaryText" maxFontSizeMultiplier={1.5} numberOfLines={1}>
         {label}
       </Text>
-      <View style={isCompact && styles.compactControl}>{control}</View>
+      {control}
     </View>
   );
 }
@@ -64,8 +57,7 @@ function OptionRow({ name, isCompact, ...controlProps }) {
 function OptionsPanel({ options, isDisabled, onChange }) {
   const { t } = useLanguage();
   const [tabName, setTabName] = useState('motion');
-  const { height, fontScale } = useWindowDimensions();
-  const isCompact = height < COMPACT_HEIGHT_POINTS && fontScale <= MAX_COMPACT_FONT_SCALE;
+  const isCompact = useWindowDimensions().height < COMPACT_HEIGHT_POINTS;
   const tabs = Object.keys(OPTIONS_BY_TAB).map((name) => ({
     name,
     label: t(`animate.tabs.${name}`),
@@ -109,8 +101,6 @@ const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, marginHorizontal: -spacing.screen },
   rows: { gap: spacing.md, paddingTop: spacing.md, paddingHorizontal: spacing.screen },
   row: { gap: 6 },
-  compactRows: { gap: spacing.sm, paddingTop: spacing.sm },
-  compactRow: { flexDirection: 'row', alignItems: 'center' },
-  compactLabel: { flex: 3 },
-  compactControl: { flex: 7 },
+  compactRows: { gap: 6, paddingTop: spacing.sm },
+  compactRow: { gap: 2 },
 });

@@ -16,7 +16,7 @@ export default function PictureFrame({ aspectRatio, borderRadius, children }) {
 
 const styles = StyleSheet.create({
   // On a short screen the options scroll instead of taking more of the picture's height.
-  bounds: { flex: 1, minHeight: 200, marginHorizontal: spacing.screen },
+  bounds: { flex: 1, minHeight: 164, marginHorizontal: spacing.screen },
   frame: {
     flex: 1,
     overflow: 'hidden',
