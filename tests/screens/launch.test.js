@@ -25,17 +25,15 @@ test('a database that cannot be opened shows a message, and Try again opens it',
   expect(await screen.findByText('No photos yet.')).toBeOnTheScreen();
 });
 
-test('a database of a newer version asks for an update, also after Try again', async () => {
+test('a database of a newer version asks for an update and offers no retry', async () => {
   const services = await createUnopenedServices();
   const connection = await services.sqlite.openDatabase();
   await connection.execAsync(`PRAGMA user_version = ${SCHEMA_VERSION + 1}`);
-  const openDatabase = jest.spyOn(services.sqlite, 'openDatabase');
+
   render(<App services={services} />);
 
-  await pressControl('Try again');
-
   expect(await screen.findByText('Update Refocal')).toBeOnTheScreen();
-  expect(openDatabase).toHaveBeenCalledTimes(2);
+  expect(screen.queryByText('Try again')).not.toBeOnTheScreen();
 });
 
 test('a render error shows the error boundary, and Try again returns to Gallery', async () => {
