@@ -1,4 +1,3 @@
-import { hashIntegers } from '../../dev/scenes/random';
 import { createLattice } from '../../modules/light-field/passes/lensletGrid/lattice';
 import { generateRawPicture } from '../support/development/rawPictures';
 import {
@@ -8,7 +7,12 @@ import {
   measureMaxDifference,
 } from '../support/development/viewMetrics';
 import { setUpScenarios } from '../support/glHost';
-import { createDiscMask, createFlatPattern, createTexturePattern } from '../support/lightFields';
+import {
+  createDiscMask,
+  createFlatPattern,
+  createRandomPixels,
+  createTexturePattern,
+} from '../support/lightFields';
 import {
   measureBrightness,
   measureDeviation,
@@ -131,10 +135,7 @@ describe('parallax', () => {
 });
 
 describe('outliers', () => {
-  const stuckPixels = Array.from({ length: 50 }, (_, index) => ({
-    x: Math.floor(400 * hashIntegers(index, 0, 7)),
-    y: Math.floor(400 * hashIntegers(index, 1, 7)),
-  }));
+  const stuckPixels = createRandomPixels(50, { width: 400, height: 400 });
   const scene = { planes: [{ lambda: 4, pattern: createTexturePattern({ color: GREY }) }] };
   const pointLight = {
     lambda: -10,

@@ -48,3 +48,11 @@ export function createEdgePattern({ x, y, normalRadians, darkLevel = 0.1, bright
 export function createDiscMask({ x, y, radius }) {
   return (sampleX, sampleY) => (sampleX - x) ** 2 + (sampleY - y) ** 2 < radius * radius;
 }
+
+/** Repeatable random pixel positions on a sensor of `width` x `height`. */
+export function createRandomPixels(count, { width, height }) {
+  return Array.from({ length: count }, (_, index) => ({
+    x: floor(width * hashIntegers(index, 0, 7)),
+    y: floor(height * hashIntegers(index, 1, 7)),
+  }));
+}
