@@ -3,7 +3,11 @@ import {
   developViews,
   loadDetailLayer,
 } from '../../modules/light-field/development';
-import { createConstantDepth, createPicture } from '../support/development/scenarios';
+import {
+  createConstantDepth,
+  createPicture,
+  downloadDetailImage,
+} from '../support/development/scenarios';
 
 export { buildDetailImages, renderFocusedExports } from '../support/development/scenarios';
 
@@ -14,8 +18,8 @@ export async function buildAndReload({ gpu }, raw) {
   const loaded = await loadDetailLayer(gpu, picture, built.bytes);
   return {
     byteCount: built.bytes.length,
-    builtPixels: await gpu.download(built.texture),
-    loadedPixels: await gpu.download(loaded.texture),
+    builtImage: await downloadDetailImage(gpu, built),
+    loadedImage: await downloadDetailImage(gpu, loaded),
     loadedFromShortBytes: await loadDetailLayer(gpu, picture, built.bytes.subarray(4)),
   };
 }

@@ -147,7 +147,7 @@ describe('the detail layer', () => {
     });
 
     test('loads as the same texture', () => {
-      expect(stored.loadedPixels).toEqual(stored.builtPixels);
+      expect(stored.loadedImage).toEqual(stored.builtImage);
     });
 
     test('takes under a fifth of the sensor data', () => {

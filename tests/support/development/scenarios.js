@@ -26,6 +26,18 @@ void main() {
 `,
 };
 
+const COPY_PASS = {
+  name: 'copy',
+  fragmentShader: /* glsl */ `
+uniform sampler2D source;
+out vec4 color;
+
+void main() {
+  color = texelFetch(source, ivec2(gl_FragCoord.xy), 0);
+}
+`,
+};
+
 const CONSTANT_DEPTH_PASS = {
   name: 'constantDepth',
   fragmentShader: /* glsl */ `
@@ -43,6 +55,13 @@ export const createPicture = ({ frame, rawBytes }) => ({
   frame,
   sensor: createByteSource(rawBytes),
 });
+
+/** Only RGBA8 can be read back, so this copies the texture first. */
+export function downloadDetailImage(gpu, { texture: source }) {
+  const target = gpu.createTexture({ width: source.width, height: source.height });
+  gpu.draw(COPY_PASS, { target, uniforms: { source } });
+  return downloadImage(gpu, target);
+}
 
 async function downloadImage(gpu, texture, layer) {
   const { width, height } = texture;
@@ -92,7 +111,7 @@ export async function buildDetailImages({ gpu }, cases) {
     const depth = createConstantDepth(gpu, views, assumedLambda);
     const detail = await buildDetailLayer(gpu, picture, views, depth);
     results[name] = {
-      detail: await downloadImage(gpu, detail.texture),
+      detail: await downloadDetailImage(gpu, detail),
       centralView: await downloadImage(gpu, views.texture, 0),
     };
   }
