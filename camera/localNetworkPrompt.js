@@ -1,4 +1,5 @@
 import { AppError } from '../utils/AppError';
+import { observeSuspension } from '../utils/observeSuspension';
 import { waitMs } from './timing';
 
 /**
@@ -8,12 +9,11 @@ import { waitMs } from './timing';
  */
 export async function retryAfterPrompt({ appState, isPermissionError, timing }, attemptConnection) {
   const isDenied = (error) => Boolean(error.cause) && isPermissionError(error.cause);
-  let wasInactive = false;
-  const unsubscribe = appState.onChange((isActive) => (wasInactive ||= !isActive));
+  const { wasSuspended, unsubscribe } = observeSuspension(appState);
   try {
     return await attemptConnection();
   } catch (error) {
-    if (error.code !== 'cameraTimeout' || !(wasInactive || isDenied(error))) throw error;
+    if (error.code !== 'cameraTimeout' || !(wasSuspended() || isDenied(error))) throw error;
   } finally {
     unsubscribe();
   }

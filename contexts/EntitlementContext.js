@@ -1,8 +1,9 @@
 import { createContext, useCallback, useContext, useEffect, useMemo, useState } from 'react';
 
 import { getEntitlement } from '../database/entitlement';
-import { getFreeImportsLeft } from '../models/quota';
+import { getFreeImportsLeft, usesFreeImport } from '../models/quota';
 import { getPlan } from '../models/subscription';
+import { combineSubscriptions } from '../utils/combineSubscriptions';
 import { fetchPrice } from '../workflows/price';
 import { verifyEntitlement } from '../workflows/subscription';
 import { useServices } from './ServicesContext';
@@ -12,6 +13,17 @@ const MAXIMUM_TIMEOUT_MS = 2 ** 31 - 1;
 
 const EntitlementContext = createContext(null);
 
+function createSnapshot(entitlement, nowMs) {
+  const plan = getPlan(entitlement, nowMs);
+  return {
+    entitlement,
+    plan,
+    isPro: plan === 'pro',
+    freeImportsLeft: getFreeImportsLeft(entitlement),
+    isNextImportFree: usesFreeImport(entitlement, nowMs),
+  };
+}
+
 /** Renders from the cached entitlement, and verifies it with the store in the background. */
 export function EntitlementProvider({ children }) {
   const services = useServices();
@@ -20,7 +32,7 @@ export function EntitlementProvider({ children }) {
   const loadSnapshot = useCallback(
     () =>
       getEntitlement(services.database).then(
-        (entitlement) => setSnapshot({ entitlement, plan: getPlan(entitlement, Date.now()) }),
+        (entitlement) => setSnapshot(createSnapshot(entitlement, Date.now())),
         (error) => setSnapshot((previous) => previous ?? { error }),
       ),
     [services],
@@ -33,14 +45,14 @@ export function EntitlementProvider({ children }) {
   }, [services, loadSnapshot]);
 
   useEffect(() => {
-    const unsubscribers = [
+    const unsubscribe = combineSubscriptions([
       services.database.subscribe('entitlement', loadSnapshot),
       services.entitlements.onChange(refreshEntitlement),
       services.appState.onChange((isActive) => isActive && refreshEntitlement()),
-    ];
+    ]);
     refreshEntitlement();
     fetchPrice(services);
-    return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+    return unsubscribe;
   }, [services, loadSnapshot, refreshEntitlement]);
 
   useEffect(() => {
@@ -51,13 +63,7 @@ export function EntitlementProvider({ children }) {
   }, [snapshot, refreshEntitlement]);
 
   const value = useMemo(
-    () =>
-      snapshot?.entitlement && {
-        ...snapshot,
-        isPro: snapshot.plan === 'pro',
-        freeImportsLeft: getFreeImportsLeft(snapshot.entitlement),
-        refreshEntitlement,
-      },
+    () => snapshot?.entitlement && { ...snapshot, refreshEntitlement },
     [snapshot, refreshEntitlement],
   );
 
@@ -65,7 +71,7 @@ export function EntitlementProvider({ children }) {
   return value ? <EntitlementContext value={value}>{children}</EntitlementContext> : null;
 }
 
-/** Returns `{ entitlement, plan, isPro, freeImportsLeft, refreshEntitlement }`. */
+/** Returns `{ entitlement, plan, isPro, freeImportsLeft, isNextImportFree, refreshEntitlement }`. */
 export function useEntitlement() {
   return useContext(EntitlementContext);
 }

@@ -1,22 +1,12 @@
 import { Mutex } from 'async-mutex';
 import { useCallback, useEffect, useRef, useState } from 'react';
 
-import { useEntitlement } from '../contexts/EntitlementContext';
 import { useServices } from '../contexts/ServicesContext';
-import { canExportPhoto } from '../models/quota';
+import { getRenderErrorCode } from '../utils/errorCodes';
 import { renderAnimation } from '../workflows/renderAnimation';
-import { usePaywall } from './usePaywall';
+import { useExportGate } from './useExportGate';
 
 const IDLE = { status: 'idle' };
-// The renderer reports these when the system takes its GL context away.
-const INTERRUPTION_CODES = ['cancelled', 'contextLost'];
-
-function getFailedState({ code = 'unexpected' }) {
-  return {
-    status: 'failed',
-    errorCode: INTERRUPTION_CODES.includes(code) ? 'renderInterrupted' : code,
-  };
-}
 
 /**
  * Runs one render at a time, and cancels it on unmount. `status` is 'idle', 'rendering' (with
@@ -25,8 +15,7 @@ function getFailedState({ code = 'unexpected' }) {
  */
 export function useAnimationRender({ photo, edit, options, waitForRenderer }) {
   const services = useServices();
-  const { entitlement } = useEntitlement();
-  const requestPro = usePaywall();
+  const requestExport = useExportGate(photo);
   const [state, setState] = useState(IDLE);
   // A cancelled render must release the encoder before the next one starts.
   const [mutex] = useState(() => new Mutex());
@@ -50,13 +39,13 @@ export function useAnimationRender({ photo, edit, options, waitForRenderer }) {
       );
       report({ status: 'done', output });
     } catch (error) {
-      report({ ...getFailedState(error), options });
+      const errorCode = getRenderErrorCode(error, 'renderInterrupted');
+      report({ status: 'failed', errorCode, options });
     }
   }
 
   async function start() {
-    const isAllowed = canExportPhoto(entitlement, photo, Date.now());
-    if (!isAllowed && !(await requestPro('export'))) return;
+    if (!(await requestExport())) return;
     controllerRef.current?.abort();
     controllerRef.current = new AbortController();
     await runJob(controllerRef.current.signal);

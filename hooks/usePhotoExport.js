@@ -2,22 +2,24 @@ import { useRef, useState } from 'react';
 
 import { useLanguage } from '../contexts/LanguageContext';
 import { useServices } from '../contexts/ServicesContext';
+import { getRenderErrorCode } from '../utils/errorCodes';
 import { showErrorToast } from '../utils/toast';
 import { exportPhoto } from '../workflows/exportPhoto';
+import { useExportGate } from './useExportGate';
 import { useOutputActions } from './useOutputActions';
-import { usePaywall } from './usePaywall';
 
 /** Exports an edit to the photo library, by way of the Paywall where the quota requires it. */
 export function usePhotoExport(photo, waitForRenderer) {
   const { t } = useLanguage();
   const services = useServices();
-  const requestPro = usePaywall();
+  const requestExport = useExportGate(photo);
   const { saveOutput, permissionDialog } = useOutputActions();
   const [isExporting, setIsExporting] = useState(false);
   const isRunning = useRef(false);
 
   async function renderAndSave(edit) {
     try {
+      if (!(await requestExport())) return;
       const output = await exportPhoto(services, {
         photo,
         edit,
@@ -25,8 +27,7 @@ export function usePhotoExport(photo, waitForRenderer) {
       });
       await saveOutput(output, { offersShare: true });
     } catch (error) {
-      if (error.code !== 'proRequired') showErrorToast(t, toExportError(error));
-      else if (await requestPro('export')) await renderAndSave(edit);
+      showErrorToast(t, { code: getRenderErrorCode(error, 'exportInterrupted') });
     }
   }
 
@@ -40,9 +41,4 @@ export function usePhotoExport(photo, waitForRenderer) {
   }
 
   return { exportEdit, isExporting, permissionDialog };
-}
-
-/** Leaving the Editor closes its renderer, which ends a running export. */
-function toExportError(error) {
-  return ['cancelled', 'contextLost'].includes(error.code) ? { code: 'exportInterrupted' } : error;
 }

@@ -2,6 +2,7 @@ import { useCallback, useState } from 'react';
 import { PixelRatio } from 'react-native';
 
 import { useServices } from '../contexts/ServicesContext';
+import { getErrorCode } from '../utils/errorCodes';
 import { createRendererSession } from '../workflows/rendererSession';
 import { useLayoutSize } from './useLayoutSize';
 import { useStoreValue } from './useStoreValue';
@@ -36,7 +37,7 @@ export function usePhotoRenderer(photo) {
 
   return {
     renderer,
-    errorCode: error && (error.code ?? 'unexpected'),
+    errorCode: error && getErrorCode(error),
     isRefined,
     waitForRenderer: session.waitForRenderer,
     drawFrame,

@@ -1,5 +1,5 @@
 import { listStaleTiles } from '../database/photos';
-import { combineSubscriptions } from './combineSubscriptions';
+import { combineSubscriptions } from '../utils/combineSubscriptions';
 import { developPhoto } from './developPhoto';
 import { createSerialRunner } from './serialRunner';
 

@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 
-import { combineSubscriptions } from './combineSubscriptions';
+import { combineSubscriptions } from '../utils/combineSubscriptions';
+import { getErrorCode } from '../utils/errorCodes';
 import { connectCamera } from './connectCamera';
 import { syncRoll } from './syncRoll';
 import { takePhoto } from './takePhoto';
@@ -16,8 +17,6 @@ export const INITIAL_SESSION = {
   batteryLevel: null,
   isSyncing: false,
 };
-
-const getErrorCode = (error) => (error.name === 'AppError' ? error.code : 'unexpected');
 
 /** Keeps a CameraSession and the library in step with the camera, and reports each new session. */
 export function createCameraSession(services, onChange) {

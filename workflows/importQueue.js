@@ -10,7 +10,8 @@ import {
 } from '../models/importJob';
 import { isOnPhone } from '../models/photo';
 import { isProActive } from '../models/quota';
-import { combineSubscriptions } from './combineSubscriptions';
+import { combineSubscriptions } from '../utils/combineSubscriptions';
+import { getErrorCode } from '../utils/errorCodes';
 import { assertNotCancelled } from './import/importChecks';
 import { createJobList } from './import/jobList';
 import { groupFilesByName, releaseFiles, splitFileGroup } from './import/pickedFiles';
@@ -91,7 +92,7 @@ export function createImportQueue(services) {
       // The user disconnected the camera, so the job waits for the next connection.
       jobList.updateJob(job.id, QUEUED_JOB_FIELDS);
     } else {
-      jobList.updateJob(job.id, { status: 'failed', errorCode: error.code ?? 'unexpected' });
+      jobList.updateJob(job.id, { status: 'failed', errorCode: getErrorCode(error) });
     }
   }
 

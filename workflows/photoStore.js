@@ -1,7 +1,7 @@
 import { listPhotos, listPhotosById } from '../database/photos';
 import { compareNewestFirst } from '../models/photo';
+import { combineSubscriptions } from '../utils/combineSubscriptions';
 import { createStore } from '../utils/createStore';
-import { combineSubscriptions } from './combineSubscriptions';
 import { createThumbnailLoader } from './library/thumbnailLoader';
 
 /** Replaces the records of `changedIds` with `changedPhotos`; an ID without one was removed. */

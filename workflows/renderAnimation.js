@@ -2,6 +2,7 @@ import { listAnimationJobs, removeAnimationJob, saveAnimationJob } from '../data
 import { ANIMATION_FILE_TYPES, createAnimationJob, findExpiredJobs } from '../models/animationJob';
 import { getOutputPath } from '../models/paths';
 import { AppError } from '../utils/AppError';
+import { observeSuspension } from '../utils/observeSuspension';
 import { assertExportAllowed } from './assertExportAllowed';
 import { discardFiles, requireFileSize, withTemporaryFile } from './fileOperations';
 
@@ -44,14 +45,11 @@ function renderFile(services, { renderer, outputPath, ...request }) {
 
 /** The system takes the video encoder from a suspended app. Such a render starts again on return. */
 async function restartAfterSuspension({ appState }, render) {
-  let wasSuspended = false;
-  const unsubscribe = appState.onChange((isActive) => {
-    if (!isActive) wasSuspended = true;
-  });
+  const { wasSuspended, unsubscribe } = observeSuspension(appState);
   try {
     return await render();
   } catch (error) {
-    if (!wasSuspended || error.code !== 'videoEncodingFailed') throw error;
+    if (!wasSuspended() || error.code !== 'videoEncodingFailed') throw error;
   } finally {
     unsubscribe();
   }

@@ -7,6 +7,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useOutputActions } from '../../hooks/useOutputActions';
 import { usePlayback } from '../../hooks/usePlayback';
 import { colors, radii, spacing } from '../../theme';
+import { isolateLeftToRight } from '../../utils/isolateLeftToRight';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';
 import HeaderButton from '../HeaderButton';
@@ -16,9 +17,6 @@ import AnimationPlayer from './AnimationPlayer';
 import PictureFrame from './PictureFrame';
 import PlayButton from './PlayButton';
 import { translateChoice } from './translateChoice';
-
-// Without a left-to-right isolate, Arabic text would show the height before the width.
-const formatDimensions = ({ width, height }) => `\u2066${width} × ${height}\u2069`;
 
 /** Covers the screen with a rendered animation, its Save and Share buttons, and Edit in the header. */
 export default function AnimationResult({ output, durationS, onEdit }) {
@@ -62,7 +60,7 @@ export default function AnimationResult({ output, durationS, onEdit }) {
       <ScreenFooter>
         <Text variant="footnote" color="secondaryText" isCentered style={styles.summary}>
           {t('animate.resultSummary', {
-            dimensions: formatDimensions(output),
+            dimensions: isolateLeftToRight(`${output.width} × ${output.height}`),
             duration: translateChoice(t, 'durationS', durationS),
             size: format.bytes(output.sizeBytes),
           })}

@@ -16,14 +16,14 @@ import ImportProgress from './ImportProgress';
 export default function ImportActions({ photo, isCameraConnected }) {
   const { t } = useLanguage();
   const navigation = useNavigation();
-  const { isPro, freeImportsLeft } = useEntitlement();
+  const { isNextImportFree } = useEntitlement();
   const { enqueuePhotos, cancelJob } = useImports();
   const job = useImportJob(photo.id);
   const handleCancel = () => cancelJob(job.id);
   useImportPaywall(Boolean(job?.isBlocked), handleCancel);
 
-  const usesFreeImport = !isPro && freeImportsLeft > 0 && !photo.isFreeImport;
-  const quotaNote = usesFreeImport ? t('photoDetail.usesFreeImport') : null;
+  const quotaNote =
+    isNextImportFree && !photo.isFreeImport ? t('photoDetail.usesFreeImport') : null;
 
   function getProgressNote() {
     if (job.status === 'retrying') return t('photoDetail.retryingMessage');

@@ -1,5 +1,6 @@
 import { AppError } from '../../utils/AppError';
-import { combineSubscriptions } from '../combineSubscriptions';
+import { combineSubscriptions } from '../../utils/combineSubscriptions';
+import { observeSuspension } from '../../utils/observeSuspension';
 import { assertNotCancelled, ensureFreeSpace } from './importChecks';
 
 const RETRY_COUNT = 1;
@@ -35,16 +36,16 @@ async function downloadRemainder(services, photo, path, { signal, onProgress }) 
 
 /** Records the two causes of a lost link that are not the link's fault, until `unsubscribe()`. */
 function observeInterruptions({ appState, camera }) {
-  const interruptions = { wasSuspended: false, wasDisconnectedByUser: false };
-  const unsubscribe = combineSubscriptions([
-    appState.onChange((isActive) => {
-      interruptions.wasSuspended ||= !isActive;
-    }),
-    camera.onDisconnect((error) => {
-      interruptions.wasDisconnectedByUser ||= !error;
-    }),
-  ]);
-  return { interruptions, unsubscribe };
+  const suspension = observeSuspension(appState);
+  let wasDisconnectedByUser = false;
+  const unsubscribeFromCamera = camera.onDisconnect((error) => {
+    wasDisconnectedByUser ||= !error;
+  });
+  return {
+    wasSuspended: suspension.wasSuspended,
+    wasDisconnectedByUser: () => wasDisconnectedByUser,
+    unsubscribe: combineSubscriptions([suspension.unsubscribe, unsubscribeFromCamera]),
+  };
 }
 
 async function downloadWithRetry(services, photo, path, options) {
@@ -52,16 +53,16 @@ async function downloadWithRetry(services, photo, path, options) {
   for (let attemptIndex = 0; ; attemptIndex += 1) {
     await services.appState.waitUntilActive();
     assertNotCancelled(options.signal);
-    const { interruptions, unsubscribe } = observeInterruptions(services);
+    const { wasSuspended, wasDisconnectedByUser, unsubscribe } = observeInterruptions(services);
     try {
       if (attemptIndex > 0) await reconnectCamera(services.camera, photo);
       return await downloadRemainder(services, photo, path, options);
     } catch (error) {
-      if (interruptions.wasDisconnectedByUser) {
+      if (wasDisconnectedByUser()) {
         throw new AppError('cancelled', 'disconnect() cancelled the download', { cause: error });
       }
       // The system closes a suspended app's sockets, so that failure does not use the retry.
-      if (!interruptions.wasSuspended) retriesLeft -= 1;
+      if (!wasSuspended()) retriesLeft -= 1;
       if (!LINK_ERROR_CODES.includes(error.code) || retriesLeft < 0) throw error;
       options.onProgress({ status: 'retrying' });
     } finally {

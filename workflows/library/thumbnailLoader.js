@@ -1,6 +1,6 @@
 import { listPhotosById, savePhotos } from '../../database/photos';
 import { getThumbnailPath } from '../../models/paths';
-import { combineSubscriptions } from '../combineSubscriptions';
+import { combineSubscriptions } from '../../utils/combineSubscriptions';
 import { discardFiles } from '../fileOperations';
 import { createSerialRunner } from '../serialRunner';
 
