@@ -36,7 +36,7 @@ export async function openConnection({ openSocket, address, appState, timing }, 
     onReply: keepAlive.recordReply,
     onClose(error) {
       closeError = error;
-      keepAlive.stop();
+      keepAlive.stopTimers();
       eventSocket?.close(error);
       events.emit('close', error);
     },

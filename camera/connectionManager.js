@@ -19,7 +19,7 @@ export function createConnectionManager(options) {
     if (elapsedMs < timing.reconnectDelayMs) await waitMs(timing.reconnectDelayMs - elapsedMs);
   }
 
-  function reset() {
+  function resetConnection() {
     connection = null;
     attempt = null;
     releaseNetwork();
@@ -32,7 +32,7 @@ export function createConnectionManager(options) {
     connection.events.on('photoDeleted', (id) => events.emit('photoDeleted', id));
     connection.events.on('close', (error) => {
       closedAtMs = Date.now();
-      reset();
+      resetConnection();
       events.emit('disconnect', signal.aborted ? null : error);
     });
     events.emit('connect', connection.identity);
@@ -55,7 +55,7 @@ export function createConnectionManager(options) {
       return newConnection.identity;
     } catch (error) {
       throwIfCancelled();
-      reset();
+      resetConnection();
       throw error;
     }
   }
@@ -71,7 +71,7 @@ export function createConnectionManager(options) {
   function disconnect() {
     if (!attempt) return;
     const { controller } = attempt;
-    if (!connection) reset();
+    if (!connection) resetConnection();
     controller.abort();
   }
 

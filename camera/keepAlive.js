@@ -17,10 +17,10 @@ export function createKeepAlive(timing, sendProbe) {
     idleTimer = setInterval(sendProbe, timing.keepAliveIntervalMs);
   }
 
-  function stop() {
+  function stopTimers() {
     clearInterval(idleTimer);
     clearInterval(silenceTimer);
   }
 
-  return { recordReply, recordEventData, stop };
+  return { recordReply, recordEventData, stopTimers };
 }

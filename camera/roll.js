@@ -23,15 +23,15 @@ async function fetchPictures(channel) {
 export function createRoll({ channel, events }) {
   let cachedPictures = null;
 
-  function invalidate() {
+  function invalidateCache() {
     cachedPictures = null;
   }
-  events.on('newPhoto', invalidate);
-  events.on('photoDeleted', invalidate);
+  events.on('newPhoto', invalidateCache);
+  events.on('photoDeleted', invalidateCache);
 
   function reloadPictures() {
     cachedPictures = fetchPictures(channel);
-    cachedPictures.catch(invalidate);
+    cachedPictures.catch(invalidateCache);
     return cachedPictures;
   }
 

@@ -42,7 +42,7 @@ function observeNewPicture(events, knownPictures) {
         announcedId,
         new Promise((resolve) => (timer = setTimeout(resolve, timeoutMs))),
       ]),
-    stop() {
+    stopObserving() {
       clearTimeout(timer);
       events.off('*', handleEvent);
     },
@@ -79,6 +79,6 @@ export async function capturePicture(connection, { shutterTimeoutMs, shutterPoll
     }
     throw createShutterError(reply, shutterTimeoutMs);
   } finally {
-    observer.stop();
+    observer.stopObserving();
   }
 }

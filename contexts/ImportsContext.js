@@ -32,9 +32,9 @@ export function ImportsProvider({ children }) {
  * Returns the queue's actions, whose identity never changes:
  *
  * - `enqueuePhotos(photos)` and `enqueueFiles(pickedFiles)`; a photo that is already queued is ignored
- * - `cancelJob(jobId)` removes one job in any state, and `cancelAll()` every unfinished one
- * - `retryFailed()` queues the jobs that `canRetryJob` accepts again
- * - `dismiss()` removes the finished jobs
+ * - `removeJob(jobId)` removes one job in any state, and `cancelUnfinishedJobs()` every unfinished one
+ * - `retryFailedJobs()` queues the jobs that `canRetryJob` accepts again
+ * - `dismissJobs()` removes the finished jobs
  */
 export function useImports() {
   return useContext(ImportsContext).actions;

@@ -44,14 +44,14 @@ export function useAnimationPreview(
     const getFrame = createMotion(animation);
     const framePhases = getFramePhases(options);
     let drawnPhase;
-    function advance(elapsedSeconds) {
+    function advancePhase(elapsedSeconds) {
       phaseRef.current = (phaseRef.current + elapsedSeconds / options.durationS) % 1;
       const framePhase = framePhases[Math.floor(phaseRef.current * framePhases.length)];
       if (framePhase === drawnPhase) return;
       drawnPhase = framePhase;
       drawFrame(getFrame(framePhase), { isInteractive: isPlaying });
     }
-    advance(0);
-    return isPlaying ? startTicker(advance) : undefined;
+    advancePhase(0);
+    return isPlaying ? startTicker(advancePhase) : undefined;
   }, [renderer, drawFrame, isRefined, edit, options, isPlaying]);
 }

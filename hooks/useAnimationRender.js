@@ -10,7 +10,7 @@ const IDLE = { status: 'idle' };
 
 /**
  * Runs one render at a time, and cancels it on unmount. `status` is 'idle', 'rendering' (with
- * `fraction`), 'done' (with `output`) or 'failed' (with `errorCode`). `reset()` cancels a render
+ * `fraction`), 'done' (with `output`) or 'failed' (with `errorCode`). `resetRender()` cancels a render
  * or dismisses its result. A change of `options` dismisses a failure.
  */
 export function useAnimationRender({ photo, edit, options, waitForRenderer }) {
@@ -23,28 +23,28 @@ export function useAnimationRender({ photo, edit, options, waitForRenderer }) {
 
   useEffect(() => () => controllerRef.current?.abort(), []);
 
-  const reset = useCallback(() => {
+  const resetRender = useCallback(() => {
     controllerRef.current?.abort();
     setState(IDLE);
   }, []);
 
   async function runJob(signal) {
-    const report = (nextState) => !signal.aborted && setState(nextState);
-    const onProgress = (fraction) => report({ status: 'rendering', fraction });
+    const reportState = (nextState) => !signal.aborted && setState(nextState);
+    const onProgress = (fraction) => reportState({ status: 'rendering', fraction });
     onProgress(0);
     try {
       const renderer = await waitForRenderer();
       const output = await mutex.runExclusive(() =>
         renderAnimation(services, { photo, edit, options, renderer, signal, onProgress }),
       );
-      report({ status: 'done', output });
+      reportState({ status: 'done', output });
     } catch (error) {
       const errorCode = getRenderErrorCode(error, 'renderInterrupted');
-      report({ status: 'failed', errorCode, options });
+      reportState({ status: 'failed', errorCode, options });
     }
   }
 
-  async function start() {
+  async function startRender() {
     if (!(await requestExport())) return;
     controllerRef.current?.abort();
     controllerRef.current = new AbortController();
@@ -52,5 +52,5 @@ export function useAnimationRender({ photo, edit, options, waitForRenderer }) {
   }
 
   const isStaleFailure = state.status === 'failed' && state.options !== options;
-  return { ...(isStaleFailure ? IDLE : state), start, reset };
+  return { ...(isStaleFailure ? IDLE : state), startRender, resetRender };
 }

@@ -3,7 +3,7 @@ import { useErrorBoundary } from 'react-error-boundary';
 
 import { useLanguage } from '../contexts/LanguageContext';
 import { useServices } from '../contexts/ServicesContext';
-import { INITIAL_EDITOR_STATE, getEdit } from '../models/editorState';
+import { INITIAL_EDITOR_STATE, getCurrentEdit } from '../models/editorState';
 import { createStore } from '../utils/createStore';
 import { showErrorToast } from '../utils/toast';
 import { createAutosave } from '../workflows/autosave';
@@ -12,7 +12,7 @@ import { loadEdit } from '../workflows/loadEdit';
 function createEditorStore() {
   const store = createStore(INITIAL_EDITOR_STATE);
   function changeEdit(changes) {
-    store.setState({ userEdit: { ...getEdit(store.getState()), ...changes } });
+    store.setState({ userEdit: { ...getCurrentEdit(store.getState()), ...changes } });
   }
   return { ...store, changeEdit };
 }

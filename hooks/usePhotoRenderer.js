@@ -30,7 +30,7 @@ export function usePhotoRenderer(photo) {
     [renderer, size],
   );
 
-  function retry() {
+  function reopenRenderer() {
     session.clearError();
     setContextKey((key) => key + 1);
   }
@@ -41,7 +41,7 @@ export function usePhotoRenderer(photo) {
     isRefined,
     waitForRenderer: session.waitForRenderer,
     drawFrame,
-    retry,
+    reopenRenderer,
     surfaceProps: {
       photo,
       contextKey,

@@ -16,16 +16,16 @@ export const INITIAL_EDITOR_STATE = {
   isComparing: false,
 };
 
-export function getEdit(state) {
+export function getCurrentEdit(state) {
   return state.userEdit ?? state.defaultEdit;
 }
 
 export function getShownFocus(state) {
-  return state.easedFocus ?? getEdit(state).focus;
+  return state.easedFocus ?? getCurrentEdit(state).focus;
 }
 
 export function isEdited(state) {
-  const edit = getEdit(state);
+  const edit = getCurrentEdit(state);
   return Object.entries(state.defaultEdit).some(([name, value]) => edit[name] !== value);
 }
 
@@ -34,5 +34,5 @@ export function getPreviewFrame(state) {
   const { viewpoint, crop, showsDepthOverlay } = state;
   const view = { viewpoint, crop, strength: 'real' };
   if (state.isComparing) return { ...state.defaultEdit, ...view };
-  return { ...getEdit(state), ...view, focus: getShownFocus(state), showsDepthOverlay };
+  return { ...getCurrentEdit(state), ...view, focus: getShownFocus(state), showsDepthOverlay };
 }

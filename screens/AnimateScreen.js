@@ -23,7 +23,7 @@ export default function AnimateScreen({ route }) {
   const { photoId, edit } = route.params;
   const photo = usePhoto(photoId);
   const photoRenderer = usePhotoRenderer(photo);
-  const { renderer, waitForRenderer, surfaceProps, errorCode, retry } = photoRenderer;
+  const { renderer, waitForRenderer, surfaceProps, errorCode, reopenRenderer } = photoRenderer;
   const [options, setOption] = useAnimationOptions(photo);
   const [isPlaying, setIsPlaying] = usePlayback();
   const render = useAnimationRender({ photo, edit, options, waitForRenderer });
@@ -32,7 +32,7 @@ export default function AnimateScreen({ route }) {
   const isEditable = !isRendering && !isDone;
   useAnimationPreview(photoRenderer, { edit, options, isPlaying: isPlaying && isEditable });
 
-  if (errorCode && !isDone) return <FatalError code={errorCode} onRetry={retry} />;
+  if (errorCode && !isDone) return <FatalError code={errorCode} onRetry={reopenRenderer} />;
 
   // The options stay mounted under the result, so Edit returns without developing the photo again.
   return (
@@ -61,13 +61,13 @@ export default function AnimateScreen({ route }) {
         <OptionsPanel options={options} isDisabled={!isEditable} onChange={setOption} />
         <ScreenFooter>
           {isRendering ? (
-            <RenderProgress fraction={render.fraction} onCancel={render.reset} />
+            <RenderProgress fraction={render.fraction} onCancel={render.resetRender} />
           ) : (
             <RenderControls
               options={options}
               motionProblem={findMotionProblem({ renderer, edit, options })}
               errorCode={render.errorCode}
-              onRender={render.start}
+              onRender={render.startRender}
             />
           )}
         </ScreenFooter>
@@ -76,7 +76,7 @@ export default function AnimateScreen({ route }) {
         <AnimationResult
           output={render.output}
           durationS={options.durationS}
-          onEdit={render.reset}
+          onEdit={render.resetRender}
         />
       )}
     </View>

@@ -23,7 +23,7 @@ export default function CameraPhotoDetailScreen({ navigation, route }) {
   const isFocused = useIsFocused();
   const photo = usePhoto(route.params.photoId);
   const job = useImportJob(route.params.photoId);
-  const { cancelJob } = useImports();
+  const { removeJob } = useImports();
   const session = useCameraSession();
   const isCameraConnected = session.state === 'connected' && session.serial === photo?.cameraSerial;
   const sizeBytes = useCameraFileSize(photo ?? {}, isCameraConnected);
@@ -38,8 +38,8 @@ export default function CameraPhotoDetailScreen({ navigation, route }) {
     if (!isImported || !isFocused) return;
     navigation.replace('Editor', { photoId: job.photoId });
     // The Editor is the result, so Gallery has nothing to report for this job.
-    cancelJob(job.id);
-  }, [navigation, isImported, isFocused, job, cancelJob]);
+    removeJob(job.id);
+  }, [navigation, isImported, isFocused, job, removeJob]);
 
   if (!photo) {
     return (

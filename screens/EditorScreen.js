@@ -20,7 +20,7 @@ import { useEditorStore } from '../hooks/useEditorStore';
 import { usePhotoExport } from '../hooks/usePhotoExport';
 import { usePhotoRenderer } from '../hooks/usePhotoRenderer';
 import { useStoreValue } from '../hooks/useStoreValue';
-import { getEdit } from '../models/editorState';
+import { getCurrentEdit } from '../models/editorState';
 import { isOnPhone } from '../models/photo';
 
 function Editor({ photo }) {
@@ -28,7 +28,7 @@ function Editor({ photo }) {
   const navigation = useNavigation();
   const store = useEditorStore(photo.id);
   const photoRenderer = usePhotoRenderer(photo);
-  const { errorCode, surfaceProps, waitForRenderer, retry } = photoRenderer;
+  const { errorCode, surfaceProps, waitForRenderer, reopenRenderer } = photoRenderer;
   const { exportEdit, isExporting, permissionDialog } = usePhotoExport(photo, waitForRenderer);
   const [isInfoVisible, setIsInfoVisible] = useState(false);
   useEditorPreview(store, photoRenderer);
@@ -49,14 +49,14 @@ function Editor({ photo }) {
     });
   }, [navigation, store, isReady]);
 
-  const handleExport = () => exportEdit(getEdit(store.getState()));
+  const handleExport = () => exportEdit(getCurrentEdit(store.getState()));
   const handleAnimate = () =>
-    navigation.navigate('Animate', { photoId: photo.id, edit: getEdit(store.getState()) });
+    navigation.navigate('Animate', { photoId: photo.id, edit: getCurrentEdit(store.getState()) });
 
   return (
     <View style={styles.fill}>
       {errorCode ? (
-        <FatalError code={errorCode} onRetry={retry}>
+        <FatalError code={errorCode} onRetry={reopenRenderer}>
           <OriginalActions photo={photo} />
         </FatalError>
       ) : (

@@ -143,10 +143,10 @@ export function createImportQueue(services) {
       const groups = groupFilesByName(pickedFiles);
       enqueueJobs(groups.map((group) => createFileJob(crypto.createUuid(), group)));
     },
-    cancelJob: (jobId) => removeJobs((job) => job.id === jobId),
-    cancelAll: () => removeJobs((job) => !isJobFinished(job)),
-    retryFailed: () => updateJobs(canRetryJob, QUEUED_JOB_FIELDS),
-    dismiss: () => removeJobs(isJobFinished),
+    removeJob: (jobId) => removeJobs((job) => job.id === jobId),
+    cancelUnfinishedJobs: () => removeJobs((job) => !isJobFinished(job)),
+    retryFailedJobs: () => updateJobs(canRetryJob, QUEUED_JOB_FIELDS),
+    dismissJobs: () => removeJobs(isJobFinished),
   };
 
   /** Follows the camera, the app's state and the entitlement until the returned function is called. */
@@ -157,7 +157,7 @@ export function createImportQueue(services) {
       appState.onChange(continueQueue),
       database.subscribe('entitlement', resumeIfPro),
       database.subscribe('photos', removeJobsOfDeletedPhotos),
-      actions.cancelAll,
+      actions.cancelUnfinishedJobs,
     ]);
   }
 

@@ -1,7 +1,7 @@
 import { useLanguage } from '../../contexts/LanguageContext';
 import { useStoreValue } from '../../hooks/useStoreValue';
 import { EDIT_RANGES } from '../../models/edit';
-import { getEdit } from '../../models/editorState';
+import { getCurrentEdit } from '../../models/editorState';
 import { playLightHaptic } from '../../utils/haptics';
 import { isolateLeftToRight } from '../../utils/isolateLeftToRight';
 import EditSlider from './EditSlider';
@@ -18,7 +18,7 @@ function formatAdjustment(format, value) {
 /** `name` is 'brightness', 'contrast' or 'saturation'. */
 export default function AdjustmentSlider({ store, name, isDisabled }) {
   const { format } = useLanguage();
-  const value = useStoreValue(store, (state) => getEdit(state)[name]);
+  const value = useStoreValue(store, (state) => getCurrentEdit(state)[name]);
 
   function handleChange(sliderValue) {
     const newValue = Math.abs(sliderValue) < ZERO_SNAP_DISTANCE ? 0 : sliderValue;

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useLanguage } from '../../contexts/LanguageContext';
 import { useStoreValue } from '../../hooks/useStoreValue';
-import { getEdit, isEdited } from '../../models/editorState';
+import { getCurrentEdit, isEdited } from '../../models/editorState';
 import { spacing } from '../../theme';
 import { showToast } from '../../utils/toast';
 import HeaderButton from '../HeaderButton';
@@ -13,7 +13,7 @@ export default function EditorHeaderActions({ store, isReady, onShowInfo }) {
   const hasEdits = useStoreValue(store, isEdited);
 
   function handleReset() {
-    const previousEdit = getEdit(store.getState());
+    const previousEdit = getCurrentEdit(store.getState());
     store.changeEdit(store.getState().defaultEdit);
     showToast(t('editor.resetDone'), {
       label: t('editor.undo'),

@@ -1,7 +1,7 @@
 import { useLanguage } from '../../contexts/LanguageContext';
 import { useStoreValue } from '../../hooks/useStoreValue';
 import { EDIT_RANGES } from '../../models/edit';
-import { getEdit, getShownFocus } from '../../models/editorState';
+import { getCurrentEdit, getShownFocus } from '../../models/editorState';
 import { spacing } from '../../theme';
 import { clamp } from '../../utils/clamp';
 import { isolateLeftToRight } from '../../utils/isolateLeftToRight';
@@ -17,7 +17,7 @@ function formatFNumber(format, fNumber) {
 export default function FocusControls({ store, renderer }) {
   const { t, format } = useLanguage();
   const focus = useStoreValue(store, getShownFocus);
-  const aperture = useStoreValue(store, (state) => getEdit(state).aperture);
+  const aperture = useStoreValue(store, (state) => getCurrentEdit(state).aperture);
   const summary = renderer?.getDepthSummary();
   const focusRange = summary?.focusRange ?? EDIT_RANGES.focus;
   const focusFraction = clamp((focus - focusRange.min) / (focusRange.max - focusRange.min), 0, 1);

@@ -26,13 +26,14 @@ export default function FocusRing({ position, size }) {
     return animation.stop;
   }, [progress, position]);
 
-  const interpolate = (outputRange) => progress.interpolate({ inputRange: KEYFRAMES, outputRange });
+  const interpolateProgress = (outputRange) =>
+    progress.interpolate({ inputRange: KEYFRAMES, outputRange });
   const animatedStyle = {
-    opacity: interpolate([0.6, 1, 1, 0]),
+    opacity: interpolateProgress([0.6, 1, 1, 0]),
     transform: [
       { translateX: position.x * size.width - DIAMETER / 2 },
       { translateY: position.y * size.height - DIAMETER / 2 },
-      { scale: isMotionReduced ? 1 : interpolate([1.35, 1, 1, 1]) },
+      { scale: isMotionReduced ? 1 : interpolateProgress([1.35, 1, 1, 1]) },
     ],
   };
 

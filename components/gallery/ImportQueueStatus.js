@@ -9,12 +9,12 @@ import QueueCard from './QueueCard';
 export default function ImportQueueStatus() {
   const { t, format } = useLanguage();
   const { status, jobs, fraction, secondsLeft } = useImportQueue();
-  const { cancelAll } = useImports();
+  const { cancelUnfinishedJobs } = useImports();
   const requestPro = usePaywall();
   useImportPaywall(status === 'blocked');
 
   const finishedCount = jobs.filter(isJobFinished).length;
-  const closeAction = { label: t('queue.stop'), onPress: cancelAll };
+  const closeAction = { label: t('queue.stop'), onPress: cancelUnfinishedJobs };
 
   switch (status) {
     case 'running':

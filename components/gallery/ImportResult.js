@@ -13,7 +13,7 @@ import QueueCard from './QueueCard';
  */
 export default function ImportResult({ jobs }) {
   const { t } = useLanguage();
-  const { dismiss } = useImports();
+  const { dismissJobs } = useImports();
   const isFocused = useIsFocused();
   const [showsDetails, setShowsDetails] = useState(false);
   const importedCount = jobs.filter((job) => job.status === 'imported').length;
@@ -23,8 +23,8 @@ export default function ImportResult({ jobs }) {
   useEffect(() => {
     if (!isFocused || !isFullSuccess) return;
     showToast(t('queue.imported', { count: importedCount }));
-    dismiss();
-  }, [isFocused, isFullSuccess, importedCount, dismiss, t]);
+    dismissJobs();
+  }, [isFocused, isFullSuccess, importedCount, dismissJobs, t]);
 
   if (!isFocused || isFullSuccess) return null;
   if (showsDetails || !failedJobs.some((job) => job.source === 'camera')) {
@@ -41,7 +41,7 @@ export default function ImportResult({ jobs }) {
       title={t('queue.failed', { count: failedJobs.length })}
       message={t('queue.importedOfTotal', { imported: importedCount, total: jobs.length })}
       action={{ label: t('queue.details'), onPress: () => setShowsDetails(true) }}
-      closeAction={{ label: t('common.close'), onPress: dismiss }}
+      closeAction={{ label: t('common.close'), onPress: dismissJobs }}
     />
   );
 }

@@ -38,19 +38,19 @@ function FailureRow({ errorCode, jobs }) {
 /** What was imported, what was already on the phone, and each refusal under its cause. */
 export default function ImportSummaryDialog({ importedCount, duplicateCount, failedJobs }) {
   const { t } = useLanguage();
-  const { dismiss, retryFailed } = useImports();
+  const { dismissJobs, retryFailedJobs } = useImports();
   const errorCodes = [...new Set(failedJobs.map((job) => job.errorCode))];
 
   return (
     <Dialog
       title={t(importedCount > 0 ? 'queue.summaryTitle' : 'queue.nothingImported')}
       actions={[
-        <Button key="done" variant="raised" label={t('common.done')} onPress={dismiss} />,
+        <Button key="done" variant="raised" label={t('common.done')} onPress={dismissJobs} />,
         failedJobs.some(canRetryJob) && (
-          <Button key="retry" label={t('common.retry')} onPress={retryFailed} />
+          <Button key="retry" label={t('common.retry')} onPress={retryFailedJobs} />
         ),
       ]}
-      onDismiss={dismiss}
+      onDismiss={dismissJobs}
     >
       {importedCount > 0 && (
         <SummaryRow

@@ -17,9 +17,9 @@ export default function ImportActions({ photo, isCameraConnected }) {
   const { t } = useLanguage();
   const navigation = useNavigation();
   const { isNextImportFree } = useEntitlement();
-  const { enqueuePhotos, cancelJob } = useImports();
+  const { enqueuePhotos, removeJob } = useImports();
   const job = useImportJob(photo.id);
-  const handleCancel = () => cancelJob(job.id);
+  const handleCancel = () => removeJob(job.id);
   useImportPaywall(Boolean(job?.isBlocked), handleCancel);
 
   const quotaNote =

@@ -91,12 +91,12 @@ test('continues after a failed job', async () => {
   ]);
 });
 
-test('retryFailed imports the failed photos again', async () => {
+test('retryFailedJobs imports the failed photos again', async () => {
   configureCamera({ corruptsDownload: true });
   await enqueuePhotos(2);
   configureCamera({ corruptsDownload: false });
 
-  queue.actions.retryFailed();
+  queue.actions.retryFailedJobs();
 
   await expectQueue('finished', ['imported', 'imported']);
 });
@@ -117,10 +117,10 @@ test('forgets the job of an imported photo that is deleted', async () => {
   await expectQueue('idle', []);
 });
 
-test('dismiss empties a finished queue', async () => {
+test('dismissJobs empties a finished queue', async () => {
   await enqueuePhotos(1);
 
-  queue.actions.dismiss();
+  queue.actions.dismissJobs();
 
   await expectQueue('idle', []);
 });
@@ -131,21 +131,21 @@ describe('with a download in progress', () => {
     await enqueuePhotos(2);
   });
 
-  test('cancelJob starts the next job', async () => {
-    queue.actions.cancelJob(roll[0].id);
+  test('removeJob starts the next job', async () => {
+    queue.actions.removeJob(roll[0].id);
 
     await expectQueue('running', ['downloading']);
   });
 
-  test('cancelAll leaves no job and no file', async () => {
-    queue.actions.cancelAll();
+  test('cancelUnfinishedJobs leaves no job and no file', async () => {
+    queue.actions.cancelUnfinishedJobs();
 
     await expectQueue('idle', []);
     expect(services.files.listAllPaths()).toEqual([]);
   });
 
   test('a photo that is cancelled and enqueued again at once is imported', async () => {
-    queue.actions.cancelAll();
+    queue.actions.cancelUnfinishedJobs();
     queue.actions.enqueuePhotos([roll[0]]);
     configureCamera({ holdAtFraction: null });
 

@@ -110,7 +110,7 @@ test('imports the second photo with one name when the first is cancelled', async
   const unsubscribe = queue.subscribe(({ jobs }) => {
     if (jobs.length < 2) return;
     unsubscribe();
-    queue.actions.cancelJob(jobs[0].id);
+    queue.actions.removeJob(jobs[0].id);
   });
 
   await pickFiles(['a.lfp', first.containerBytes], ['a.lfr', second.containerBytes]);
@@ -134,7 +134,7 @@ test('keeps a file that failed for lack of storage until it is retried', async (
   await pickFiles(['a.lfr', first.containerBytes], ['b.lfp', processedBytes]);
   services.files.disk.capacityBytes = Infinity;
 
-  queue.actions.retryFailed();
+  queue.actions.retryFailedJobs();
   await flushPromises();
 
   expect(getResults()).toEqual(['a.lfr imported', 'b.lfp noLightFieldData']);
@@ -156,7 +156,7 @@ describe('a file that the quota blocks', () => {
   });
 
   test('is released when its job is cancelled', () => {
-    queue.actions.cancelAll();
+    queue.actions.cancelUnfinishedJobs();
 
     expect(blockedFile.isReleased).toBe(true);
   });
