@@ -18,6 +18,9 @@ const COMMON_FLAGS = [
   '--enable-unsafe-swiftshader',
   // A software rasteriser on a busy machine can exceed the watchdog's timeout.
   '--disable-gpu-watchdog',
+  // The first two features cost a CPU second after launch. The flag replaces Playwright's own list,
+  // so it repeats the features that use the network.
+  '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,MediaRouter,DialMediaRouteProvider,OptimizationHints,Translate',
   '--disable-background-networking',
   '--disable-component-update',
   '--disable-sync',
