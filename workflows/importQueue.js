@@ -12,6 +12,7 @@ import { isOnPhone } from '../models/photo';
 import { isProActive } from '../models/quota';
 import { combineSubscriptions } from '../utils/combineSubscriptions';
 import { getErrorCode } from '../utils/errorCodes';
+import { createCameraLink } from './import/cameraLink';
 import { assertNotCancelled } from './import/importChecks';
 import { createJobList } from './import/jobList';
 import { groupFilesByName, releaseFiles, splitFileGroup } from './import/pickedFiles';
@@ -27,17 +28,21 @@ import { createSerialRunner } from './serialRunner';
 export function createImportQueue(services) {
   const { appState, camera, crypto, database } = services;
   const jobList = createJobList(canRunJob);
+  const cameraLink = createCameraLink(services, continueQueue);
   const runJobs = createSerialRunner(async () => {
     for (let job = jobList.findRunnableJob(); job; job = jobList.findRunnableJob()) {
-      await runJob(job);
+      if (job.source === 'camera' && !camera.getIdentity()) await cameraLink.reconnectCamera();
+      else await runJob(job);
     }
+    // Only jobs that were waiting when the link closed cause a reconnection.
+    if (appState.isActive()) cameraLink.skipReconnection();
   });
   let activeRun = null;
 
   function canRunJob(job) {
     // The job in progress reconnects by itself.
     const needsCamera = job.source === 'camera' && job.id !== activeRun?.jobId;
-    const isReachable = !needsCamera || job.cameraSerial === camera.getIdentity()?.serial;
+    const isReachable = !needsCamera || cameraLink.isAvailable(job.cameraSerial);
     return isReachable && !job.isBlocked && appState.isActive();
   }
 
@@ -152,8 +157,7 @@ export function createImportQueue(services) {
   /** Follows the camera, the app's state and the entitlement until the returned function is called. */
   function startObserving() {
     return combineSubscriptions([
-      camera.onConnect(continueQueue),
-      camera.onDisconnect(continueQueue),
+      cameraLink.startObserving(),
       appState.onChange(continueQueue),
       database.subscribe('entitlement', resumeIfPro),
       database.subscribe('photos', removeJobsOfDeletedPhotos),

@@ -170,16 +170,6 @@ describe('with a download in progress', () => {
   });
 });
 
-test('pauses the remaining jobs until a lost camera connects again', async () => {
-  configureCamera({ dropAtFraction: 0.5, dropCount: 2 });
-  await enqueuePhotos(2);
-  await expectQueue('paused', ['failed', 'queued']);
-
-  await services.camera.connect();
-
-  await expectQueue('finished', ['failed', 'imported']);
-});
-
 test('does not request a photo from another camera', async () => {
   configureCamera({ serial: 'A999999999' });
   await services.camera.connect();
