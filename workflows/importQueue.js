@@ -20,6 +20,9 @@ import { importFile } from './importFile';
 import { importPhoto } from './importPhoto';
 import { createSerialRunner } from './serialRunner';
 
+// The job waits for the next connection. `disconnect()` during a reconnection causes cancelled.
+const DISCONNECTION_CODES = ['cameraUnavailable', 'cancelled'];
+
 /**
  * Imports camera photos and picked files one at a time. A job waits while the app is suspended,
  * while its camera is disconnected, and after the quota has blocked the queue.
@@ -93,8 +96,8 @@ export function createImportQueue(services) {
       updateJobs((other) => !isJobFinished(other), { ...QUEUED_JOB_FIELDS, isBlocked: true });
       // A purchase may have completed since the quota was checked.
       resumeIfPro();
-    } else if (error.code === 'cancelled') {
-      // The user disconnected the camera, so the job waits for the next connection.
+    } else if (DISCONNECTION_CODES.includes(error.code)) {
+      cameraLink.skipReconnection();
       jobList.updateJob(job.id, QUEUED_JOB_FIELDS);
     } else {
       jobList.updateJob(job.id, { status: 'failed', errorCode: getErrorCode(error) });

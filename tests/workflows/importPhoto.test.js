@@ -119,7 +119,7 @@ describe('a lost link', () => {
     services.camera.controls.dropConnection();
     configureCamera({ serial: 'A999999999', holdAtFraction: null });
 
-    await expectFailureWithoutTrace(importing, 'photoNotOnCamera');
+    await expectFailureWithoutTrace(importing, 'cameraUnavailable');
   });
 });
 

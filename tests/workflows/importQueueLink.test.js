@@ -61,3 +61,21 @@ test('reconnects when the link closes during a suspension between two jobs', asy
 
   expect(await describeQueue()).toBe('finished: imported, imported');
 });
+
+test.each([
+  ['the camera does not answer', { connectErrorCode: 'cameraTimeout' }],
+  ['another camera answers', { serial: 'A999999999' }],
+])('keeps the running job for later when %s after a suspension', async (_, settings) => {
+  services.appState.setActive(false);
+  controls.dropConnection();
+  await flushPromises();
+  continueDownload(settings);
+
+  services.appState.setActive(true);
+  expect(await describeQueue()).toBe('paused: queued, queued');
+  expect(connectSpy).toHaveBeenCalledTimes(1);
+
+  controls.configure({ connectErrorCode: null, serial: null });
+  await services.camera.connect();
+  expect(await describeQueue()).toBe('finished: imported, imported');
+});

@@ -10,7 +10,7 @@ async function reconnectCamera(camera, photo) {
   const { serial } = await camera.connect();
   if (serial !== photo.cameraSerial) {
     throw new AppError(
-      'photoNotOnCamera',
+      'cameraUnavailable',
       `Photo ${photo.id} is on camera ${photo.cameraSerial}; camera ${serial} is connected`,
     );
   }
@@ -48,21 +48,26 @@ function observeInterruptions({ appState, camera }) {
   };
 }
 
+/** Rejects with cameraUnavailable if the photo must wait for its camera's next connection. */
 async function downloadWithRetry(services, photo, path, options) {
   let retriesLeft = RETRY_COUNT;
+  let isResuming = false;
   for (let attemptIndex = 0; ; attemptIndex += 1) {
     await services.appState.waitUntilActive();
     assertNotCancelled(options.signal);
     const { wasSuspended, wasDisconnectedByUser, unsubscribe } = observeInterruptions(services);
     try {
       if (attemptIndex > 0) await reconnectCamera(services.camera, photo);
+      isResuming = false;
       return await downloadRemainder(services, photo, path, options);
     } catch (error) {
-      if (wasDisconnectedByUser()) {
-        throw new AppError('cancelled', 'disconnect() cancelled the download', { cause: error });
+      if (wasDisconnectedByUser() || (isResuming && !wasSuspended())) {
+        const message = `Camera ${photo.cameraSerial} is disconnected`;
+        throw new AppError('cameraUnavailable', message, { cause: error });
       }
       // The system closes a suspended app's sockets, so that failure does not use the retry.
-      if (!wasSuspended()) retriesLeft -= 1;
+      isResuming = wasSuspended();
+      if (!isResuming) retriesLeft -= 1;
       if (!LINK_ERROR_CODES.includes(error.code) || retriesLeft < 0) throw error;
       options.onProgress({ status: 'retrying' });
     } finally {
