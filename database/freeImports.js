@@ -19,3 +19,11 @@ export async function hasFreeImport(database, sensorSha1) {
   const freeImports = await listFreeImports(database);
   return freeImports.some((freeImport) => freeImport.sensorSha1 === sensorSha1);
 }
+
+/** Whether a photo that used a free import is no longer on the phone. */
+export async function hasDeletedFreeImport(database) {
+  const rows = await database.select(
+    'SELECT 1 FROM freeImports LEFT JOIN photos USING (sensorSha1) WHERE photos.id IS NULL',
+  );
+  return rows.length > 0;
+}

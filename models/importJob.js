@@ -22,7 +22,7 @@ export const QUEUED_JOB_FIELDS = {
   errorCode: null,
 };
 
-export function createCameraJob({ id, name, cameraSerial, sizeBytes }) {
+export function createCameraJob({ id, name, cameraSerial, sizeBytes, isFreeImport }) {
   return {
     ...QUEUED_JOB_FIELDS,
     id,
@@ -31,6 +31,7 @@ export function createCameraJob({ id, name, cameraSerial, sizeBytes }) {
     photoId: id,
     totalBytes: sizeBytes,
     cameraSerial,
+    isFreeImport,
     pickedFiles: [],
   };
 }

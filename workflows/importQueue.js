@@ -1,4 +1,5 @@
 import { getEntitlement } from '../database/entitlement';
+import { hasDeletedFreeImport } from '../database/freeImports';
 import { getPhoto, listPhotosById } from '../database/photos';
 import {
   canRetryJob,
@@ -78,7 +79,7 @@ export function createImportQueue(services) {
       await getPhoto(database, photo.id);
       onProgress({ status: isDuplicate ? 'duplicate' : 'imported', photoId: photo.id });
     } catch (error) {
-      if (!signal.aborted) handleJobError(job, error);
+      if (!signal.aborted) await handleJobError(job, error);
     }
     activeRun = null;
     jobList.publishState();
@@ -91,11 +92,21 @@ export function createImportQueue(services) {
     return releaseFiles(pickedFiles.filter((file) => !neededFiles.has(file)));
   }
 
-  function handleJobError(job, error) {
+  /** Blocks `refusedJob`, and with it every job that cannot be a free photo's re-import. */
+  async function blockJobs(refusedJob) {
+    // A file's identity is known only once it is verified, so its job must run to find out.
+    const mayFileBeFree = await hasDeletedFreeImport(database).catch(() => false);
+    const mayBeFree = (job) =>
+      job.id !== refusedJob.id && (job.source === 'camera' ? job.isFreeImport : mayFileBeFree);
+    const blockedFields = { ...QUEUED_JOB_FIELDS, isBlocked: true };
+    updateJobs((job) => !isJobFinished(job) && !mayBeFree(job), blockedFields);
+    // A purchase may have completed since the quota was checked.
+    resumeIfPro();
+  }
+
+  async function handleJobError(job, error) {
     if (error.code === 'proRequired') {
-      updateJobs((other) => !isJobFinished(other), { ...QUEUED_JOB_FIELDS, isBlocked: true });
-      // A purchase may have completed since the quota was checked.
-      resumeIfPro();
+      await blockJobs(job);
     } else if (DISCONNECTION_CODES.includes(error.code)) {
       cameraLink.skipReconnection();
       jobList.updateJob(job.id, QUEUED_JOB_FIELDS);

@@ -204,6 +204,15 @@ describe('at the quota', () => {
     await expectQueue('finished', Array(5).fill('imported'));
   });
 
+  test('imports a deleted free photo that is enqueued together with a blocked one', async () => {
+    await deletePhotos(services, await importRollPhotos(services, 3));
+    roll = await connectAndSync(services);
+
+    queue.actions.enqueuePhotos([roll[4], roll[0], roll[3]]);
+
+    await expectQueue('blocked', ['queued', 'imported', 'queued']);
+  });
+
   test('imports a deleted free photo that is enqueued behind blocked jobs', async () => {
     await deletePhotos(services, await importRollPhotos(services, 3));
     queue.actions.enqueuePhotos([roll[4]]);

@@ -1,3 +1,4 @@
+import { deletePhotos } from '../../workflows/deletePhotos';
 import { createImportQueue } from '../../workflows/importQueue';
 import { createPickedFile, createTestServices } from '../support/createTestServices';
 import { flushPromises } from '../support/flushPromises';
@@ -153,6 +154,14 @@ describe('a file that the quota blocks', () => {
     await flushPromises();
 
     expect(getResults().at(-1)).toBe('IMG_0004 imported');
+  });
+
+  test("does not block a deleted free photo's file", async () => {
+    await deletePhotos(services, [{ id: queue.getState().jobs[0].photoId }]);
+
+    await pickFiles(['new.lfp', photos[3].containerBytes], ['free.lfp', first.containerBytes]);
+
+    expect(getResults().slice(-2)).toEqual(['new.lfp queued', 'free.lfp imported']);
   });
 
   test('is released when its job is cancelled', () => {
