@@ -131,7 +131,7 @@ export function createImportQueue(services) {
 
   function enqueueJobs(newJobs) {
     if (newJobs.length === 0) return;
-    if (jobList.getState().status === 'finished') removeJobs(isJobFinished);
+    if (jobList.getState().status === 'finished') removeJobs(hasJobSucceeded);
     for (const newJob of newJobs) {
       const job = jobList.getJob(newJob.id);
       if (!job || job.isBlocked || isJobFinished(job)) jobList.setJob(newJob);

@@ -101,7 +101,17 @@ test('retryFailedJobs imports the failed photos again', async () => {
   await expectQueue('finished', ['imported', 'imported']);
 });
 
-test('new jobs replace those of a finished queue', async () => {
+test('retrying one failed photo keeps the other failures', async () => {
+  configureCamera({ corruptsDownload: true });
+  await enqueuePhotos(3);
+  configureCamera({ corruptsDownload: false });
+
+  await enqueuePhotos(1);
+
+  await expectQueue('finished', ['imported', 'failed', 'failed']);
+});
+
+test('new jobs replace the successful ones of a finished queue', async () => {
   await enqueuePhotos(2);
 
   queue.actions.enqueuePhotos([roll[2]]);
