@@ -41,9 +41,9 @@ export function useImports() {
 }
 
 /**
- * Returns `{ status, jobs, fraction, secondsLeft }`. `status` is idle, running, paused (the app is
- * suspended or the camera disconnected), blocked (by the quota) or finished. A paused or blocked
- * queue resumes by itself.
+ * Returns `{ status, jobs, finishedCount, fraction, secondsLeft }`. `status` is idle, running,
+ * paused (the app is suspended or the camera unavailable), blocked (by the quota) or finished. A
+ * paused or blocked queue resumes by itself.
  */
 export function useImportQueue() {
   return useStoreValue(useContext(ImportsContext), (state) => state);
@@ -51,5 +51,7 @@ export function useImportQueue() {
 
 /** Returns the ImportJob of a camera photo, or undefined. Other jobs cause no re-render. */
 export function useImportJob(photoId) {
-  return useStoreValue(useContext(ImportsContext), (state) => state.jobsById.get(photoId));
+  return useStoreValue(useContext(ImportsContext), ({ activeJob, jobsById }) =>
+    activeJob?.id === photoId ? activeJob : jobsById.get(photoId),
+  );
 }

@@ -2,18 +2,16 @@ import { useImportQueue, useImports } from '../../contexts/ImportsContext';
 import { useLanguage } from '../../contexts/LanguageContext';
 import { useImportPaywall } from '../../hooks/useImportPaywall';
 import { usePaywall } from '../../hooks/usePaywall';
-import { isJobFinished } from '../../models/importJob';
 import ImportResult from './ImportResult';
 import QueueCard from './QueueCard';
 
 export default function ImportQueueStatus() {
   const { t, format } = useLanguage();
-  const { status, jobs, fraction, secondsLeft } = useImportQueue();
+  const { status, jobs, finishedCount, fraction, secondsLeft } = useImportQueue();
   const { cancelUnfinishedJobs } = useImports();
   const requestPro = usePaywall();
   useImportPaywall(status === 'blocked');
 
-  const finishedCount = jobs.filter(isJobFinished).length;
   const closeAction = { label: t('queue.stop'), onPress: cancelUnfinishedJobs };
 
   switch (status) {

@@ -248,8 +248,18 @@ describe('progress', () => {
     expect(queue.getState()).toMatchObject({
       fraction: expect.closeTo(0.2),
       secondsLeft: 60,
-      jobs: [{ secondsLeft: 10 }, {}, {}],
+      activeJob: { secondsLeft: 10 },
     });
+  });
+
+  test('does not rebuild the list of jobs', async () => {
+    await downloadForSeconds({ secondsPerPhoto: 25, elapsedSeconds: 1 });
+    const { jobs, fraction } = queue.getState();
+
+    await jest.advanceTimersByTimeAsync(5000);
+
+    expect(queue.getState().fraction).toBeGreaterThan(fraction);
+    expect(queue.getState().jobs).toBe(jobs);
   });
 
   test('is published at most five times a second', async () => {

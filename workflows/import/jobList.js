@@ -6,7 +6,8 @@ const PROGRESS_INTERVAL_MS = 200;
 
 /**
  * The jobs of the import queue, in order, and the state that screens see. Changes reach that state
- * on `publishState()`, and byte counts at most every PROGRESS_INTERVAL_MS.
+ * on `publishState()`. Byte counts reach it at most every PROGRESS_INTERVAL_MS, in constant time, as
+ * `activeJob`, which is null or a newer version of one job in `jobs`.
  *
  * @param {(job: ImportJob) => boolean} canRunJob Whether an unfinished job can make progress now.
  */
@@ -15,6 +16,8 @@ export function createJobList(canRunJob) {
     status: 'idle',
     jobs: [],
     jobsById: new Map(),
+    activeJob: null,
+    finishedCount: 0,
     fraction: 0,
     secondsLeft: null,
   });
@@ -24,6 +27,22 @@ export function createJobList(canRunJob) {
 
   const listJobs = () => [...jobsById.values()];
   const findRunnableJob = () => listJobs().find((job) => !isJobFinished(job) && canRunJob(job));
+
+  function getQueueProgress(status, doneCount) {
+    const jobCount = jobsById.size;
+    return {
+      fraction: jobCount > 0 ? doneCount / jobCount : 0,
+      secondsLeft: status === 'running' ? estimator.getSecondsLeft(jobCount - doneCount) : null,
+    };
+  }
+
+  function publishProgress(jobId) {
+    publishTimer = null;
+    const { status, finishedCount } = store.getState();
+    const activeJob = jobsById.get(jobId);
+    const doneCount = finishedCount + getJobFraction(activeJob);
+    store.setState({ activeJob, ...getQueueProgress(status, doneCount) });
+  }
 
   function publishState() {
     clearTimeout(publishTimer);
@@ -35,8 +54,9 @@ export function createJobList(canRunJob) {
       status,
       jobs,
       jobsById: new Map(jobsById),
-      fraction: jobs.length > 0 ? doneCount / jobs.length : 0,
-      secondsLeft: status === 'running' ? estimator.getSecondsLeft(jobs.length - doneCount) : null,
+      activeJob: null,
+      finishedCount: jobs.filter(isJobFinished).length,
+      ...getQueueProgress(status, doneCount),
     });
   }
 
@@ -53,7 +73,7 @@ export function createJobList(canRunJob) {
     estimator.addSample(fraction);
     updateJob(jobId, { ...progress, secondsLeft: estimator.getSecondsLeft(1 - fraction) });
     if (progress.status === job.status) {
-      publishTimer ??= setTimeout(publishState, PROGRESS_INTERVAL_MS);
+      publishTimer ??= setTimeout(() => publishProgress(jobId), PROGRESS_INTERVAL_MS);
     } else {
       publishState();
     }
