@@ -56,6 +56,26 @@ test('pairs raws with .txt and .json files in any order and letter case', async 
   expect(getResults()).toEqual(['IMG_0001.RAW imported', 'img_0002.raw imported']);
 });
 
+test.each([
+  ['IMG_0001_imageRef0.raw', 'IMG_0001_metadataRef0.json'],
+  ['IMG_0001_imageRef0.raw', 'IMG_0001_metadataRef.json'],
+  ['IMG_0001_imageRef.raw', 'IMG_0001_metadataRef.json'],
+  ['IMG_0001__frame.raw', 'IMG_0001__frame_metadata.json'],
+])("pairs a splitter's %s with %s", async (rawName, metadataName) => {
+  await pickFiles([metadataName, first.metadataBytes], [rawName, first.rawBytes]);
+
+  expect(getResults()).toEqual([`${rawName} imported`]);
+});
+
+test("does not pair a raw with another frame's metadata", async () => {
+  await pickFiles(
+    ['a_imageRef0.raw', first.rawBytes],
+    ['a_metadataRef1.json', second.metadataBytes],
+  );
+
+  expect(getResults()[0]).toBe('a_imageRef0.raw missingMetadataFile');
+});
+
 test("prefers the camera's .TXT to a .json of the same name", async () => {
   await pickFiles(
     ['a.json', new TextEncoder().encode('{"rating": 5}')],

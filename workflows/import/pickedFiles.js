@@ -2,13 +2,25 @@ import { getFileStem } from '../../models/paths';
 
 // Lytro Desktop names the processed files of IMG_0001.lfp IMG_0001-stk.lfp and IMG_0001-dm.lfp.
 const PROCESSED_SUFFIX = /-(stk|dm)$/;
+// Splitter tools pair IMG_0001_imageRef0.raw with IMG_0001_metadataRef0.json, where frame index 0
+// is optional, or IMG_0001__frame.raw with IMG_0001__frame_metadata.json.
+const SECTION_SUFFIX = /_(?:image|metadata)ref0*(\d*)$/;
+const FRAME_METADATA_SUFFIX = /__frame_metadata$/;
 const CAMERA_METADATA_NAME = /\.txt$/i;
+
+function getGroupKey(fileName) {
+  return getFileStem(fileName)
+    .toLowerCase()
+    .replace(PROCESSED_SUFFIX, '')
+    .replace(SECTION_SUFFIX, '_imageref$1')
+    .replace(FRAME_METADATA_SUFFIX, '__frame');
+}
 
 /** Groups the files whose names suggest one photo, without reading any of them. */
 export function groupFilesByName(pickedFiles) {
   const groups = new Map();
   for (const file of pickedFiles) {
-    const key = getFileStem(file.name).toLowerCase().replace(PROCESSED_SUFFIX, '');
+    const key = getGroupKey(file.name);
     groups.set(key, [...(groups.get(key) ?? []), file]);
   }
   return [...groups.values()];
