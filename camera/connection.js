@@ -10,7 +10,7 @@ import { connectSocket } from './socket';
 const EVENT_NAMES = new Map([
   ['NewPictureAvailable', 'newPhoto'],
   ['PictureDeleted', 'photoDeleted'],
-  ['AllPicturesDeleted', 'photoDeleted'],
+  ['AllPicturesDeleted', 'rollErased'],
 ]);
 
 function createConnectError(error) {
@@ -21,7 +21,7 @@ function createConnectError(error) {
 
 /**
  * Opens both sockets and identifies the camera. Aborting `signal` closes them at any time.
- * The result's `events` emits newPhoto, photoDeleted and, once, close.
+ * The result's `events` emits newPhoto, photoDeleted, rollErased and, once, close.
  */
 export async function openConnection({ openSocket, address, appState, timing }, signal) {
   const events = mitt();

@@ -30,6 +30,7 @@ export function createConnectionManager(options) {
     connection = { ...newConnection, roll: createRoll(newConnection) };
     connection.events.on('newPhoto', (id) => events.emit('newPhoto', id));
     connection.events.on('photoDeleted', (id) => events.emit('photoDeleted', id));
+    connection.events.on('rollErased', () => events.emit('photoDeleted', null));
     connection.events.on('close', (error) => {
       closedAtMs = Date.now();
       resetConnection();

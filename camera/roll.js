@@ -11,28 +11,42 @@ const PICTURE_LIST = {
   oversizeCode: 'rollTooLong',
 };
 
-async function fetchPictures(channel) {
+async function fetchPictures(channel, isKnownEmpty) {
   let bytes = await fetchContent(channel, PICTURE_LIST);
   // No content may mean an empty roll or a camera that is not ready.
   if (bytes.length === 0) bytes = await fetchContent(channel, PICTURE_LIST);
-  if (bytes.length === 0) throw new AppError('ambiguousRoll', 'The picture list has no content');
-  return parsePictureList(bytes);
+  if (bytes.length > 0) return parsePictureList(bytes);
+  if (isKnownEmpty()) return new Map();
+  throw new AppError('ambiguousRoll', 'The picture list has no content');
 }
 
 /** One connection's picture list, cached until the camera reports a change. */
 export function createRoll({ channel, events }) {
   let cachedPictures = null;
+  // The IDs that the last list and the events since then imply; null while they are unknown.
+  let expectedIds = null;
 
-  function invalidateCache() {
+  events.on('newPhoto', (id) => {
     cachedPictures = null;
-  }
-  events.on('newPhoto', invalidateCache);
-  events.on('photoDeleted', invalidateCache);
+    expectedIds?.add(id);
+  });
+  events.on('photoDeleted', (id) => {
+    cachedPictures = null;
+    expectedIds?.delete(id);
+  });
+  events.on('rollErased', () => {
+    cachedPictures = null;
+    expectedIds = new Set();
+  });
 
   function reloadPictures() {
-    cachedPictures = fetchPictures(channel);
-    cachedPictures.catch(invalidateCache);
-    return cachedPictures;
+    const request = fetchPictures(channel, () => expectedIds?.size === 0).then((pictures) => {
+      if (cachedPictures === request) expectedIds = new Set(pictures.keys());
+      return pictures;
+    });
+    cachedPictures = request;
+    request.catch(() => (cachedPictures = null));
+    return request;
   }
 
   const getPictures = () => cachedPictures ?? reloadPictures();

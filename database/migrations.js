@@ -76,6 +76,9 @@ const MIGRATIONS = [
      key TEXT PRIMARY KEY,
      value TEXT NOT NULL
    ) STRICT;`,
+
+  `ALTER TABLE photos ADD COLUMN wasOnRoll INTEGER NOT NULL DEFAULT 0;
+   UPDATE photos SET wasOnRoll = isOnRoll OR state = 'deletedFromCamera';`,
 ];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;

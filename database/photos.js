@@ -7,6 +7,7 @@ const WRITABLE_COLUMNS = [
   'capturedAt',
   'state',
   'isOnRoll',
+  'wasOnRoll',
   'listedSizeBytes',
   'listedSha1',
   'sizeBytes',
@@ -33,6 +34,7 @@ function toPhoto(row) {
   return {
     ...row,
     isOnRoll: Boolean(row.isOnRoll),
+    wasOnRoll: Boolean(row.wasOnRoll),
     isFreeImport: Boolean(row.isFreeImport),
     info: JSON.parse(row.info),
   };

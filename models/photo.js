@@ -41,6 +41,7 @@ export function createPhoto({ id, cameraSerial, cameraFileId, model, name, captu
     name,
     capturedAt,
     isOnRoll: false,
+    wasOnRoll: false,
     listedSizeBytes: null,
     listedSha1: null,
     sizeBytes: null,
@@ -58,7 +59,7 @@ export function createPhotoFromInfo(id, name, { cameraSerial, pictureId, model, 
 export function withRollFieldsOf(photo, cameraPhoto) {
   const { cameraSerial, cameraFileId, listedSizeBytes, listedSha1, cameraThumbPath } = cameraPhoto;
   const rollFields = { cameraSerial, cameraFileId, listedSizeBytes, listedSha1, cameraThumbPath };
-  return { ...photo, ...rollFields, state: 'onPhone', isOnRoll: true };
+  return { ...photo, ...rollFields, state: 'onPhone', isOnRoll: true, wasOnRoll: true };
 }
 
 /** The record once its original is stored. The file's metadata overrides the roll's listing. */

@@ -4,6 +4,7 @@ import { createPhoto, hasFields, isOnPhone } from './photo';
 function getListedFields(photo, entry) {
   const fields = {
     isOnRoll: true,
+    wasOnRoll: true,
     listedSizeBytes: entry.sizeBytes ?? null,
     listedSha1: entry.sha1 ?? null,
   };
@@ -39,10 +40,10 @@ export function diffRoll({ photos, entries, camera, freeImports, createId, synce
     return hasFields(photo, fields) ? [] : [{ ...photo, ...fields }];
   });
   const unlistedPhotos = photos.filter(
-    (photo) => photo.isOnRoll && !entriesById.has(photo.cameraFileId),
+    (photo) => photo.wasOnRoll && !entriesById.has(photo.cameraFileId),
   );
   const deletedFromCamera = unlistedPhotos
-    .filter(isOnPhone)
+    .filter((photo) => photo.state === 'onPhone')
     .map((photo) => ({ ...photo, state: 'deletedFromCamera', isOnRoll: false }));
 
   return {

@@ -42,5 +42,10 @@ export async function loadCard({ model, loadRoll, sendEvent }) {
     sendEvent('PictureDeleted', id);
   }
 
-  return { getRoll: () => pictures, readByPath, readById, pressShutter, deletePhoto };
+  function eraseRoll() {
+    pictures = [];
+    sendEvent('AllPicturesDeleted', '');
+  }
+
+  return { getRoll: () => pictures, readByPath, readById, pressShutter, deletePhoto, eraseRoll };
 }

@@ -87,6 +87,7 @@ export async function startSimulator(options) {
       getRoll: card.getRoll,
       pressShutter: card.pressShutter,
       deletePhoto: card.deletePhoto,
+      eraseRoll: card.eraseRoll,
       dropConnection,
       dropEventConnection: () => events.sockets.forEach((socket) => socket.destroy()),
     },

@@ -3,8 +3,9 @@ import {
   createEditedRollLoader,
   downloadBytes,
   setUpSimulatedCameras,
+  waitForEvent,
 } from '../support/simulatedCamera';
-import { createSmallPhoto } from '../support/smallRoll';
+import { createSmallPhoto, loadSmallRoll } from '../support/smallRoll';
 
 const { connectCamera } = setUpSimulatedCameras();
 
@@ -33,6 +34,21 @@ describe('the picture list', () => {
 
     await expect(camera.listRoll()).rejects.toMatchObject({ code: 'ambiguousRoll' });
     expect(getRequests('loadPictureList')).toHaveLength(2);
+  });
+
+  test.each([
+    ['the roll is erased', (controls) => controls.eraseRoll()],
+    ['the last picture is deleted', (controls) => controls.deletePhoto(controls.getRoll()[0].id)],
+  ])('is an empty roll if it has no content after %s', async (_, deletePictures) => {
+    const loadRoll = async (model) => (await loadSmallRoll(model)).slice(0, 1);
+    const { camera, controls } = await connectCamera({ loadRoll });
+    await camera.listRoll();
+    controls.configure({ listFault: 'empty' });
+
+    deletePictures(controls);
+    await waitForEvent(camera.onPhotoDeleted);
+
+    expect(await camera.listRoll()).toEqual([]);
   });
 
   test('is refused without a read if it exceeds 50,000 records', async () => {

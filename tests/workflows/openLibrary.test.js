@@ -5,6 +5,7 @@ import { getEntitlement } from '../../database/entitlement';
 import { SCHEMA_VERSION } from '../../database/migrations';
 import { getPhoto, listPhotos } from '../../database/photos';
 import { getSetting } from '../../database/settings';
+import { isOnlyCopy } from '../../models/photo';
 import { deletePhotos } from '../../workflows/deletePhotos';
 import { loadEdit } from '../../workflows/loadEdit';
 import { saveEdit } from '../../workflows/saveEdit';
@@ -52,7 +53,12 @@ describe('a library with three free photos and one Pro photo', () => {
     const restoredPhotos = await expectConsistentLibrary(await relaunch(services));
 
     expect(restoredPhotos).toEqual(
-      photos.map((photo) => ({ ...photo, listedSha1: null, listedSizeBytes: null })),
+      photos.map((photo) => ({
+        ...photo,
+        isOnRoll: false,
+        listedSha1: null,
+        listedSizeBytes: null,
+      })),
     );
   });
 
@@ -72,6 +78,21 @@ describe('a library with three free photos and one Pro photo', () => {
     const roll = await connectAndSync(await relaunchWithoutDatabase());
 
     expect(roll.slice(0, 4)).toEqual(photos);
+  });
+
+  test('counts indexed photos as only copies until a sync lists them', async () => {
+    const { database } = await relaunchWithoutDatabase();
+
+    expect((await listPhotos(database)).filter(isOnlyCopy)).toHaveLength(4);
+  });
+
+  test('marks an indexed photo that left the roll as deletedFromCamera at the next sync', async () => {
+    await services.camera.controls.deletePhoto(photos[0].cameraFileId);
+    services = await relaunchWithoutDatabase();
+
+    await connectAndSync(services);
+
+    expect((await getPhoto(services.database, photos[0].id)).state).toBe('deletedFromCamera');
   });
 
   test('does not bring back deleted photos when the database is lost', async () => {

@@ -11,7 +11,7 @@ import { isOnlyCopy, isOnPhone, toCameraPhoto } from '../../models/photo';
 export async function selectRecordForOriginal(transaction, newPhoto) {
   const photo = await findPhotoByIdentity(transaction, newPhoto);
   if (!photo) return newPhoto;
-  return isOnPhone(photo) ? { ...newPhoto, cameraFileId: null, isOnRoll: false } : photo;
+  return isOnPhone(photo) ? { ...newPhoto, cameraFileId: null, wasOnRoll: false } : photo;
 }
 
 /** Saves an imported photo together with its free import, if it has one. */

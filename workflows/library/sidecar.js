@@ -4,7 +4,7 @@ import { getSidecarPath } from '../../models/paths';
 import { writeFileAtomically } from '../fileOperations';
 
 // The fields of a Photo that its original does not hold, or that would take a hash to recompute.
-// Parsing drops all others.
+// Parsing drops all others, such as `isOnRoll`, which only a sync can confirm.
 const SidecarSchema = v.object({
   cameraSerial: v.nullable(v.string()),
   cameraFileId: v.nullable(v.string()),
@@ -12,7 +12,7 @@ const SidecarSchema = v.object({
   capturedAt: v.string(),
   importedAt: v.string(),
   sensorSha1: v.string(),
-  isOnRoll: v.boolean(),
+  wasOnRoll: v.boolean(),
   isFreeImport: v.boolean(),
 });
 
