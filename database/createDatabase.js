@@ -20,16 +20,17 @@ function throwDatabaseError(cause) {
   throw toDatabaseError(cause);
 }
 
-/** Issues statements for the task that holds the queue, and records its writes in `changes`. */
-function createSession(connection, changes) {
+/** Issues statements for the task that holds the queue, and collects what to emit in `events`. */
+function createSession(connection, events) {
   const session = {
     execute: (sql) => connection.execAsync(sql).catch(throwDatabaseError),
     select: (sql, parameters = []) =>
       connection.getAllAsync(sql, parameters).catch(throwDatabaseError),
-    async write(change, sql, parameters = []) {
+    async write({ table, keys }, sql, parameters = []) {
       await connection.runAsync(sql, parameters).catch(throwDatabaseError);
-      changes.push(change);
+      session.emitOnCommit(table, keys);
     },
+    emitOnCommit: (name, payload) => events.push({ name, payload }),
     transact: (task) => task(session),
   };
   return session;
@@ -58,17 +59,18 @@ async function runTransaction(session, task) {
  * - `transact(task)` passes `task` a transaction, which every query function accepts in place of
  *   the database. Using the database itself inside `task` would wait forever.
  * - `subscribe(table, listener)` calls `listener(keys)` after each committed write to `table`, and
- *   returns a function that unsubscribes.
+ *   returns a function that unsubscribes. A transaction's `emitOnCommit(name, payload)` reaches
+ *   the subscribers of `name` in the same way.
  */
 export function createDatabase(connection) {
   const mutex = new Mutex();
   const emitter = mitt();
 
   async function enqueueTask(task) {
-    const changes = [];
-    const result = await mutex.runExclusive(() => task(createSession(connection, changes)));
+    const events = [];
+    const result = await mutex.runExclusive(() => task(createSession(connection, events)));
     // The callback is async so that a listener's exception cannot report a committed write as failed.
-    changes.forEach(async ({ table, keys }) => emitter.emit(table, keys));
+    events.forEach(async ({ name, payload }) => emitter.emit(name, payload));
     return result;
   }
 

@@ -37,11 +37,7 @@ export function createPhotoStore(services) {
     isLoading: true,
     error: null,
   });
-  const thumbnailLoader = createThumbnailLoader(services, {
-    getState,
-    subscribe,
-    setThumbnailFailed,
-  });
+  const thumbnailLoader = createThumbnailLoader(services, setThumbnailFailed);
 
   // The database runs queries in order, so a change is applied before any later query resolves.
   async function applyQuery(query, changedIds = []) {

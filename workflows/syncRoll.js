@@ -3,6 +3,13 @@ import { listPhotosOfCamera, removePhotos, savePhotos } from '../database/photos
 import { diffRoll } from '../models/roll';
 import { discardFiles } from './fileOperations';
 
+const ROLL_SYNCED_EVENT = 'rollSynced';
+
+/** Calls `listener` with the result of each committed sync. Returns a function that unsubscribes. */
+export function onRollSynced(database, listener) {
+  return database.subscribe(ROLL_SYNCED_EVENT, listener);
+}
+
 /**
  * Applies the connected camera's roll to that camera's records, in one transaction. A listing that
  * fails changes nothing.
@@ -11,7 +18,7 @@ import { discardFiles } from './fileOperations';
  */
 export async function syncRoll({ camera, crypto, database, files }, { serial, model }) {
   const entries = await camera.listRoll();
-  const { photos, removedPhotos } = await database.transact(async (transaction) => {
+  const { rollPhotos, removedPhotos } = await database.transact(async (transaction) => {
     const diff = diffRoll({
       photos: await listPhotosOfCamera(transaction, serial),
       entries,
@@ -22,11 +29,14 @@ export async function syncRoll({ camera, crypto, database, files }, { serial, mo
     });
     await removePhotos(transaction, diff.removedPhotos);
     await savePhotos(transaction, diff.savedPhotos);
-    return { ...diff, photos: await listPhotosOfCamera(transaction, serial) };
+    const photos = await listPhotosOfCamera(transaction, serial);
+    const rollPhotos = photos.filter((photo) => photo.isOnRoll);
+    transaction.emitOnCommit(ROLL_SYNCED_EVENT, rollPhotos);
+    return { ...diff, rollPhotos };
   });
   await discardFiles(
     files,
     removedPhotos.map((photo) => photo.cameraThumbPath),
   );
-  return photos.filter((photo) => photo.isOnRoll);
+  return rollPhotos;
 }

@@ -31,6 +31,7 @@ async function loadGalleryPhotos(services, photos) {
   const store = createPhotoStore(services);
   const stopObserving = store.startObserving();
   store.requestThumbnails(photos.map(({ id }) => id));
+  await connectAndSync(services);
   const getLoadedPhotos = () => store.getState().photos.filter((photo) => photo.thumbPath);
   await new Promise((resolve) => {
     store.subscribe(() => getLoadedPhotos().length === photos.length && resolve());

@@ -121,14 +121,34 @@ describe('camera thumbnails', () => {
     expect(thumbSpy).toHaveBeenCalledTimes(5);
   });
 
-  test('that failed load on the next connection', async () => {
+  test('that failed load after the next sync', async () => {
     configureCamera({ failsThumbnails: true });
     await connectAndSettle();
-    services.camera.disconnect();
     configureCamera({ failsThumbnails: false });
 
     await connectAndSettle();
 
+    expect(store.getState().failedThumbnailIds.size).toBe(0);
+  });
+
+  test('of a swapped card are not requested between the connection and its sync', async () => {
+    configureCamera({ failsThumbnails: true });
+    await connectAndSettle();
+    services.camera.disconnect();
+    thumbSpy.mockClear();
+
+    await services.camera.connect();
+    await flushPromises();
+
+    expect(thumbSpy).not.toHaveBeenCalled();
+  });
+
+  test('stop without a failure when the list becomes unreadable', async () => {
+    thumbSpy.mockRejectedValue({ code: 'incompleteRoll' });
+
+    await connectAndSettle();
+
+    expect(thumbSpy).toHaveBeenCalledTimes(1);
     expect(store.getState().failedThumbnailIds.size).toBe(0);
   });
 

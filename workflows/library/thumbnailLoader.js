@@ -1,8 +1,10 @@
 import { listPhotosById, savePhotos } from '../../database/photos';
 import { getThumbnailPath } from '../../models/paths';
 import { combineSubscriptions } from '../../utils/combineSubscriptions';
+import { isRollErrorCode } from '../../utils/errorCodes';
 import { discardFiles } from '../fileOperations';
 import { createSerialRunner } from '../serialRunner';
+import { onRollSynced } from '../syncRoll';
 
 // Each commit re-renders the gallery, so thumbnails that are off screen are committed together.
 const OFFSCREEN_BATCH_SIZE = 32;
@@ -26,37 +28,30 @@ function commitThumbnails(database, pathsById) {
 }
 
 /**
- * Downloads the connected camera's missing thumbnails one at a time: visible tiles first, then the
- * newest. Each is tried once a connection.
- *
- * @param photoStore Supplies the photos, and records failures with `setThumbnailFailed`.
+ * Downloads the missing thumbnails of the roll that was last synced, one at a time: visible tiles
+ * first, then the newest. Each is tried once a sync, and a failure calls `onFailure(photoId)`.
  */
-export function createThumbnailLoader(services, photoStore) {
+export function createThumbnailLoader(services, onFailure) {
   const { camera, database, files } = services;
-  const attemptedIds = new Set();
+  const pendingPhotos = new Map();
   const uncommittedPaths = new Map();
   let visibleIds = [];
-  let isEnabled = false;
 
-  function needsThumbnail(photo) {
-    const isReachable = photo?.isOnRoll && photo.cameraSerial === camera.getIdentity()?.serial;
-    return isReachable && !photo.thumbPath && !attemptedIds.has(photo.id);
-  }
+  const clearPendingPhotos = () => pendingPhotos.clear();
 
   function findNextPhoto() {
-    if (!isEnabled) return null;
-    const { photos, photosById } = photoStore.getState();
-    const visiblePhotos = visibleIds.map((photoId) => photosById.get(photoId));
-    return visiblePhotos.find(needsThumbnail) ?? photos.find(needsThumbnail);
+    const visibleId = visibleIds.find((photoId) => pendingPhotos.has(photoId));
+    return pendingPhotos.get(visibleId) ?? pendingPhotos.values().next().value;
   }
 
   async function loadThumbnail(photo) {
-    attemptedIds.add(photo.id);
     try {
       uncommittedPaths.set(photo.id, await downloadThumbnail(services, photo));
-    } catch {
-      if (camera.getIdentity()) photoStore.setThumbnailFailed(photo.id);
+    } catch (error) {
+      if (!camera.getIdentity() || isRollErrorCode(error.code)) clearPendingPhotos();
+      else onFailure(photo.id);
     }
+    pendingPhotos.delete(photo.id);
   }
 
   const isBatchVisible = () => visibleIds.some((photoId) => uncommittedPaths.has(photoId));
@@ -66,8 +61,10 @@ export function createThumbnailLoader(services, photoStore) {
     uncommittedPaths.clear();
     try {
       await commitThumbnails(database, pathsById);
+      // A sync that committed just before this batch has listed its photos again.
+      pathsById.forEach((path, photoId) => pendingPhotos.delete(photoId));
     } catch {
-      pathsById.forEach((path, photoId) => photoStore.setThumbnailFailed(photoId));
+      pathsById.forEach((path, photoId) => onFailure(photoId));
       await discardFiles(files, [...pathsById.values()]);
     }
   }
@@ -80,22 +77,22 @@ export function createThumbnailLoader(services, photoStore) {
     if (uncommittedPaths.size > 0) await commitBatch();
   });
 
-  function handleConnect() {
-    attemptedIds.clear();
+  function handleRollSynced(rollPhotos) {
+    clearPendingPhotos();
+    rollPhotos
+      .filter((photo) => !photo.cameraThumbPath && !uncommittedPaths.has(photo.id))
+      .forEach((photo) => pendingPhotos.set(photo.id, photo));
     loadThumbnails();
-  }
-
-  function stopLoading() {
-    isEnabled = false;
   }
 
   /** Loads thumbnails until the returned function is called. */
   function startObserving() {
-    isEnabled = true;
     return combineSubscriptions([
-      camera.onConnect(handleConnect),
-      photoStore.subscribe(loadThumbnails),
-      stopLoading,
+      onRollSynced(database, handleRollSynced),
+      // Both events make the synced roll obsolete.
+      camera.onDisconnect(clearPendingPhotos),
+      camera.onPhotoDeleted(clearPendingPhotos),
+      clearPendingPhotos,
     ]);
   }
 
