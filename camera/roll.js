@@ -20,7 +20,10 @@ async function fetchPictures(channel, isKnownEmpty) {
   throw new AppError('ambiguousRoll', 'The picture list has no content');
 }
 
-/** One connection's picture list, cached until the camera reports a change. */
+/**
+ * One connection's picture list. The list, or the failure to load it, is cached until
+ * `reloadPictures()` or until the camera reports a change.
+ */
 export function createRoll({ channel, events }) {
   let cachedPictures = null;
   // The IDs that the last list and the events since then imply; null while they are unknown.
@@ -45,7 +48,6 @@ export function createRoll({ channel, events }) {
       return pictures;
     });
     cachedPictures = request;
-    request.catch(() => (cachedPictures = null));
     return request;
   }
 

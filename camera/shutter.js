@@ -5,7 +5,8 @@ const PRINTABLE_TEXT_PATTERN = /^[ -~]{4,200}$/;
 
 async function getKnownPictures({ identity, roll, hasEventSocket }) {
   try {
-    return await (hasEventSocket() ? roll.getPictures() : roll.reloadPictures());
+    if (!hasEventSocket()) return await roll.reloadPictures();
+    return await roll.getPictures().catch(roll.reloadPictures);
   } catch (error) {
     // An empty gen1 may send no list. gen2 must first show that it shares gen1's commands.
     if (error.code === 'ambiguousRoll' && identity.model === 'gen1') return new Map();

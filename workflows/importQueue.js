@@ -12,7 +12,7 @@ import {
 import { isOnPhone } from '../models/photo';
 import { isProActive } from '../models/quota';
 import { combineSubscriptions } from '../utils/combineSubscriptions';
-import { getErrorCode } from '../utils/errorCodes';
+import { getErrorCode, isRollErrorCode } from '../utils/errorCodes';
 import { createCameraLink } from './import/cameraLink';
 import { assertNotCancelled } from './import/importChecks';
 import { createJobList } from './import/jobList';
@@ -26,7 +26,7 @@ const DISCONNECTION_CODES = ['cameraUnavailable', 'cancelled'];
 
 /**
  * Imports camera photos and picked files one at a time. A job waits while the app is suspended,
- * while its camera is disconnected, and after the quota has blocked the queue.
+ * while its camera is unavailable, and after the quota has blocked the queue.
  * contexts/ImportsContext.js documents the state and the actions.
  */
 export function createImportQueue(services) {
@@ -109,6 +109,9 @@ export function createImportQueue(services) {
       await blockJobs(job);
     } else if (DISCONNECTION_CODES.includes(error.code)) {
       cameraLink.skipReconnection();
+      jobList.updateJob(job.id, QUEUED_JOB_FIELDS);
+    } else if (isRollErrorCode(error.code)) {
+      cameraLink.markRollUnreadable();
       jobList.updateJob(job.id, QUEUED_JOB_FIELDS);
     } else {
       jobList.updateJob(job.id, { status: 'failed', errorCode: getErrorCode(error) });

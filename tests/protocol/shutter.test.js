@@ -61,3 +61,13 @@ test('sends no shutter command to a gen2 camera without a valid list', async () 
 
   expect(getRequests('fireShutter')).toEqual([]);
 });
+
+test('fires after an earlier list was truncated', async () => {
+  const { camera, controls } = await connectCamera({ listFault: 'truncated' });
+  await Promise.allSettled([camera.listRoll()]);
+  controls.configure({ listFault: null });
+
+  await camera.fireShutter();
+
+  expect(controls.getRoll()).toHaveLength(6);
+});

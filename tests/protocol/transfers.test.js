@@ -51,6 +51,16 @@ describe('the picture list', () => {
     expect(await camera.listRoll()).toEqual([]);
   });
 
+  test('is not requested again for each picture after a failure', async () => {
+    const { camera, photos, getRequests } = await connectCamera({ listFault: 'truncated' });
+
+    for (const { id } of photos) {
+      await expect(camera.getThumb(id)).rejects.toMatchObject({ code: 'incompleteRoll' });
+    }
+
+    expect(getRequests('loadPictureList')).toHaveLength(1);
+  });
+
   test('is refused without a read if it exceeds 50,000 records', async () => {
     const { camera, controls, getRequests } = await connectCamera();
     controls.configure({ reportedSize: 92 + 128 * 50_001 });

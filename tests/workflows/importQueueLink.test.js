@@ -79,3 +79,13 @@ test.each([
   await services.camera.connect();
   expect(await describeQueue()).toBe('finished: imported, imported');
 });
+
+test('an unreadable picture list pauses the queue until a sync succeeds', async () => {
+  jest.spyOn(services.camera, 'download').mockRejectedValueOnce({ code: 'ambiguousRoll' });
+  continueDownload();
+  expect(await describeQueue()).toBe('paused: imported, queued');
+
+  await connectAndSync(services);
+
+  expect(await describeQueue()).toBe('finished: imported, imported');
+});
