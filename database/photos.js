@@ -89,12 +89,12 @@ export function findPhotoByIdentity(database, { cameraSerial, cameraFileId }) {
 }
 
 /**
- * Lists `{ photoId, revision }` for each imported photo whose tile does not show its latest edit.
- * Revision 0 is the unedited photo.
+ * Lists `{ photoId, importedAt, revision }` for each imported photo whose tile does not show its
+ * latest edit. Revision 0 is the unedited photo.
  */
 export function listStaleTiles(database) {
   return database.select(`
-    SELECT id AS photoId, COALESCE(revision, 0) AS revision
+    SELECT id AS photoId, importedAt, COALESCE(revision, 0) AS revision
     FROM photos LEFT JOIN edits ON edits.photoId = photos.id
     WHERE lfPath IS NOT NULL AND tileRevision IS NOT COALESCE(revision, 0)
     ORDER BY updatedAt DESC, capturedAt DESC`);

@@ -1,21 +1,23 @@
 import { listStaleTiles } from '../database/photos';
+import { hasFields } from '../models/photo';
 import { combineSubscriptions } from '../utils/combineSubscriptions';
 import { developPhoto } from './developPhoto';
 import { createSerialRunner } from './serialRunner';
 
 /**
  * Develops new imports and re-renders the tiles of edited photos, one at a time. A photo that fails
- * is reported to `onFailure(photoId)` and skipped until its next edit or the next launch.
+ * is reported to `onFailure(photoId)` and skipped until it is edited or imported again,
+ * or until the next launch.
  */
 export function createBackgroundDeveloper(services, onFailure) {
   const { database } = services;
-  const failedRevisions = new Map();
+  const failedTiles = new Map();
   let controller = null;
 
   async function findNextTile() {
     // After a failed query, the next change to a photo or an edit tries again.
     const tiles = await listStaleTiles(database).catch(() => []);
-    return tiles.find(({ photoId, revision }) => failedRevisions.get(photoId) !== revision);
+    return tiles.find((tile) => !hasFields(failedTiles.get(tile.photoId) ?? {}, tile));
   }
 
   const requestDevelopment = createSerialRunner(async () => {
@@ -25,7 +27,7 @@ export function createBackgroundDeveloper(services, onFailure) {
       await developPhoto(services, tile, controller.signal);
     } catch (error) {
       if (error.code !== 'cancelled') {
-        failedRevisions.set(tile.photoId, tile.revision);
+        failedTiles.set(tile.photoId, tile);
         onFailure(tile.photoId);
       }
     }

@@ -2,13 +2,12 @@ import { listPhotosById } from '../database/photos';
 import {
   getDerivedDirectory,
   getOutputDirectory,
-  getPendingDeletionPath,
   getRenderCacheDirectory,
   getSidecarPath,
 } from '../models/paths';
 import { isOnPhone } from '../models/photo';
 import { discardFiles } from './fileOperations';
-import { settlePendingDeletions } from './library/pendingDeletions';
+import { moveToPendingDeletion, settlePendingDeletions } from './library/pendingDeletions';
 import { removeImportedPhotos } from './library/photoRecords';
 
 function getRebuildablePaths({ id }) {
@@ -29,10 +28,7 @@ function getRemainingPaths(photo) {
 function commitDeletion({ database, files }, photoIds) {
   return database.transact(async (transaction) => {
     const photos = (await listPhotosById(transaction, photoIds)).filter(isOnPhone);
-    for (const { id, lfPath } of photos) {
-      const exists = (await files.getSize(lfPath)) !== null;
-      if (exists) await files.move(lfPath, getPendingDeletionPath(id));
-    }
+    for (const photo of photos) await moveToPendingDeletion(files, photo);
     await removeImportedPhotos(transaction, photos);
     return photos;
   });

@@ -5,6 +5,7 @@ import { createPhotoFromInfo } from '../models/photo';
 import { AppError } from '../utils/AppError';
 import { withTemporaryFile } from './fileOperations';
 import { assertNotCancelled, checkImportQuota, ensureFreeSpace } from './import/importChecks';
+import { isOriginalIntact } from './import/repairOriginal';
 import { storeAssembledOriginal, storeOriginal } from './import/storeOriginal';
 
 const COPY_CHUNK_BYTES = 4 * 1024 * 1024;
@@ -53,8 +54,11 @@ export async function importFile(
   onProgress({ status: 'verifying' });
   const verified = await verifyFile(lightField, file, metadataFile);
   const duplicate = await findPhotoBySensorSha1(database, verified.sensorSha1);
-  if (duplicate) return { photo: duplicate, isDuplicate: true };
-  await checkImportQuota(database, await hasFreeImport(database, verified.sensorSha1));
+  if (!duplicate) {
+    await checkImportQuota(database, await hasFreeImport(database, verified.sensorSha1));
+  } else if (await isOriginalIntact(services, duplicate)) {
+    return { photo: duplicate, isDuplicate: true };
+  }
   await ensureFreeSpace(files, file.sizeBytes);
   assertNotCancelled(signal);
 

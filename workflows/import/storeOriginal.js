@@ -3,9 +3,11 @@ import { findPhotoByIdentity, findPhotoBySensorSha1, removePhotos } from '../../
 import { getSidecarPath } from '../../models/paths';
 import { isOnPhone, toImportedPhoto, withRollFieldsOf } from '../../models/photo';
 import { discardFiles, requireFileSize, withTemporaryFile } from '../fileOperations';
+import { settlePendingDeletions } from '../library/pendingDeletions';
 import { saveImportedPhoto, selectRecordForOriginal } from '../library/photoRecords';
 import { writeSidecar } from '../library/sidecar';
 import { checkImportQuota } from './importChecks';
+import { isOriginalIntact, replaceOriginal } from './repairOriginal';
 
 /**
  * A file without a picture ID cannot be matched to its camera-only record until that is downloaded
@@ -25,13 +27,13 @@ async function createImportedRecord(transaction, newPhoto, original) {
   return toImportedPhoto(await selectRecordForOriginal(transaction, newPhoto), {
     ...original,
     isFreeImport: await checkImportQuota(transaction, wasFreeImport),
-    importedAt: new Date().toISOString(),
   });
 }
 
 /**
  * Moves a verified container from `temporaryPath` into the library. Deduplication, the quota, the
  * record and the counter share one transaction, so concurrent imports cannot exceed the limit.
+ * A duplicate replaces the stored original only if that is damaged.
  *
  * @param newPhoto The record to create, unless the library has one with its identity.
  * @returns {Promise<{ photo, isDuplicate: boolean }>}
@@ -39,15 +41,21 @@ async function createImportedRecord(transaction, newPhoto, original) {
 export async function storeOriginal(services, temporaryPath, { newPhoto, info, sensorSha1 }) {
   const { database, files } = services;
   const sizeBytes = await requireFileSize(files, temporaryPath);
+  const original = { info, sensorSha1, sizeBytes, importedAt: new Date().toISOString() };
   let photo = null;
+  let isRepair = false;
   try {
     return await database.transact(async (transaction) => {
       const duplicate = await findPhotoBySensorSha1(transaction, sensorSha1);
       if (duplicate) {
         const mergedPhoto = await mergeWithCameraRecord(transaction, duplicate, newPhoto);
-        return { photo: mergedPhoto, isDuplicate: true };
+        isRepair = !(await isOriginalIntact(services, duplicate));
+        if (!isRepair) return { photo: mergedPhoto, isDuplicate: true };
+        const repairedPhoto = { ...mergedPhoto, ...original };
+        await replaceOriginal(files, transaction, repairedPhoto, temporaryPath);
+        return { photo: repairedPhoto, isDuplicate: false };
       }
-      photo = await createImportedRecord(transaction, newPhoto, { info, sensorSha1, sizeBytes });
+      photo = await createImportedRecord(transaction, newPhoto, original);
       await files.move(temporaryPath, photo.lfPath);
       await writeSidecar(services, photo);
       await saveImportedPhoto(transaction, photo);
@@ -57,6 +65,8 @@ export async function storeOriginal(services, temporaryPath, { newPhoto, info, s
     // The sidecar goes first: without its original, it would read as a deleted free photo.
     if (photo) await discardFiles(files, [getSidecarPath(photo.id), photo.lfPath]);
     throw error;
+  } finally {
+    if (isRepair) await Promise.allSettled([settlePendingDeletions(services)]);
   }
 }
 

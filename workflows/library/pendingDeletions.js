@@ -6,10 +6,16 @@ import {
 } from '../../models/paths';
 import { isOnPhone } from '../../models/photo';
 
+/** Moves the original of `photo`, if it exists, out of the originals directory. */
+export async function moveToPendingDeletion(files, { id, lfPath }) {
+  const exists = (await files.getSize(lfPath)) !== null;
+  if (exists) await files.move(lfPath, getPendingDeletionPath(id));
+}
+
 /**
- * Settles each original that a deletion has moved out of the originals directory: it returns if the
- * deletion did not commit, and is removed if it did. The transaction only excludes other deletions
- * and imports.
+ * Settles each original that moveToPendingDeletion has moved: it returns if its photo is still on
+ * the phone and has no other original, and is removed otherwise. The transaction only excludes
+ * other deletions and imports.
  */
 export function settlePendingDeletions({ database, files }) {
   return database.transact(async (transaction) => {
