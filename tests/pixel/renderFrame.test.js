@@ -194,10 +194,38 @@ test('Real moves the background by its recorded parallax', () => {
   expect(measureTravel(images.real, WALL) / expectedPixels).toBeCloseTo(1, 1);
 });
 
-test('Boosted travels 3 x as far as Real, within 10 %', () => {
-  const ratio = measureTravel(images.boosted, WALL) / measureTravel(images.real, WALL);
+test.each([
+  ['near', SUBJECT],
+  ['far', WALL],
+])('Boosted takes a %s surface 3 x as far as Real, within a tenth', (_, patch) => {
+  const ratio =
+    measureTravel(images.boostedBetween, patch) / measureTravel(images.realBetween, patch);
 
   expect(Math.abs(ratio / 3 - 1)).toBeLessThan(0.1);
+});
+
+test('Boosted keeps lines of the background straight, within 0.5 px, all around a nearer object', () => {
+  const patchesAroundSubject = [
+    { x: SUBJECT.x, y: SUBJECT.y - 0.235 },
+    { x: SUBJECT.x + 0.205, y: SUBJECT.y },
+    { x: SUBJECT.x, y: SUBJECT.y + 0.205 },
+    { x: SUBJECT.x - 0.22, y: SUBJECT.y + 0.14 },
+  ];
+  const wallTravel = measureTravel(images.boosted, WALL);
+
+  const errors = patchesAroundSubject.map((center) =>
+    Math.abs(measureTravel(images.boosted, { ...center, radius: 0.03 }) - wallTravel),
+  );
+
+  expect(Math.max(...errors)).toBeLessThan(0.5);
+});
+
+test('Boosted fills what an object uncovers with the background, not with the object', () => {
+  const uncoveredPoint = { x: SUBJECT.x + 0.185, y: SUBJECT.y };
+
+  const [red, , blue] = getPixel(images.boosted.at(-1), uncoveredPoint);
+
+  expect(Math.abs(blue - red)).toBeLessThan(15);
 });
 
 test('Boosted keeps a background in focus still, even beside a nearer object', () => {
