@@ -4,6 +4,7 @@
 export const ORIGINALS_DIRECTORY = 'originals';
 export const SIDECARS_DIRECTORY = 'sidecars';
 export const PENDING_DELETION_DIRECTORY = 'pending-deletion';
+export const SCAN_MARKERS_DIRECTORY = 'scan-markers';
 export const THUMBNAILS_DIRECTORY = 'thumbnails';
 export const DERIVED_DIRECTORY = 'derived';
 export const OUTPUTS_DIRECTORY = 'outputs';
@@ -26,6 +27,10 @@ export function getSidecarPath(photoId) {
 
 export function getPendingDeletionPath(photoId) {
   return `${PENDING_DELETION_DIRECTORY}/${photoId}.lfp`;
+}
+
+export function getScanMarkerPath(uuid) {
+  return `${SCAN_MARKERS_DIRECTORY}/${uuid}`;
 }
 
 /** Each thumbnail gets a new `uuid`, because image views cache by URI. */

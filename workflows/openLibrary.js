@@ -9,15 +9,22 @@ import {
   removeRecordsWithoutOriginal,
   removeUnreferencedOutputs,
 } from './library/reconcileFiles';
+import { isScanDue, recordScan } from './library/scanSchedule';
+
+async function scanLibrary(services) {
+  await removeRecordsWithoutOriginal(services);
+  const isComplete = await indexOriginals(services);
+  await reconcileDerivedFiles(services);
+  if (isComplete) await recordScan(services);
+}
 
 // Each step relies on those before it, so the first failure must end the sequence.
 async function recoverLibrary(services) {
   const { database, files } = services;
   await discardFiles(files, [TEMPORARY_DIRECTORY, EXPORTS_DIRECTORY, PICKED_FILES_DIRECTORY]);
+  const needsScan = await isScanDue(services);
   await settlePendingDeletions(services);
-  await removeRecordsWithoutOriginal(services);
-  await indexOriginals(services);
-  await reconcileDerivedFiles(services);
+  if (needsScan) await scanLibrary(services);
   await failInterruptedAnimationJobs(database);
   await removeUnreferencedOutputs(services);
 }

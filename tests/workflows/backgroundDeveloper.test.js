@@ -3,6 +3,7 @@ import { createDefaultEdit } from '../../models/edit';
 import { createBackgroundDeveloper } from '../../workflows/backgroundDeveloper';
 import { createPhotoStorage } from '../../workflows/createPhotoStorage';
 import { deletePhotos } from '../../workflows/deletePhotos';
+import { requestScan } from '../../workflows/library/scanSchedule';
 import { saveEdit } from '../../workflows/saveEdit';
 import { shareOriginal } from '../../workflows/shareOriginal';
 import { createTestServices, relaunch } from '../support/createTestServices';
@@ -118,10 +119,11 @@ test('leaves no file of a photo that is deleted during its development', async (
 });
 
 test.each(['derived', 'thumbnails'])(
-  'rebuilds the %s directory after its loss',
+  'rebuilds the %s directory after a scan finds it missing',
   async (directory) => {
     await startDeveloper();
     await services.files.remove(directory);
+    await requestScan(services);
 
     services = await relaunch(services);
     await startDeveloper();

@@ -6,6 +6,7 @@ import { developPhoto } from '../../workflows/developPhoto';
 import { exportPhoto } from '../../workflows/exportPhoto';
 import { importFile } from '../../workflows/importFile';
 import { importPhoto } from '../../workflows/importPhoto';
+import { requestScan } from '../../workflows/library/scanSchedule';
 import { loadEdit } from '../../workflows/loadEdit';
 import { saveEdit } from '../../workflows/saveEdit';
 import { shareOriginal } from '../../workflows/shareOriginal';
@@ -145,6 +146,7 @@ test('the library opens on a full disk, although its repair fails', async () => 
   const { services, photos } = await setUp();
   await runDevelopment({ services });
   await services.files.remove('thumbnails');
+  await requestScan(services);
   const injector = createFaultInjector(services);
   injector.arm('fullDisk', 0);
 

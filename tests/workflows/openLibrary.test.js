@@ -6,6 +6,7 @@ import { SCHEMA_VERSION } from '../../database/migrations';
 import { getPhoto, listPhotos } from '../../database/photos';
 import { getSetting } from '../../database/settings';
 import { isOnlyCopy } from '../../models/photo';
+import { createPhotoStorage } from '../../workflows/createPhotoStorage';
 import { deletePhotos } from '../../workflows/deletePhotos';
 import { loadEdit } from '../../workflows/loadEdit';
 import { saveEdit } from '../../workflows/saveEdit';
@@ -24,6 +25,9 @@ import {
 import { expectConsistentLibrary } from '../support/libraryInvariants';
 
 const PAGE_BYTES = 4096;
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+afterEach(() => jest.useRealTimers());
 
 describe('a library with three free photos and one Pro photo', () => {
   let services;
@@ -132,13 +136,23 @@ describe('a library with three free photos and one Pro photo', () => {
 
   test('offers a photo whose original has disappeared for import again', async () => {
     await services.files.remove(photos[0].lfPath);
+    await Promise.allSettled([createPhotoStorage(services, photos[0])]);
 
     const { database } = await relaunch(services);
 
     expect(await getPhoto(database, photos[0].id)).toMatchObject({ state: 'onCamera' });
   });
 
-  test('removes temporary and unreferenced files', async () => {
+  test('lists no directory that grows with the library at an ordinary launch', async () => {
+    const listSpy = jest.spyOn(services.files, 'list');
+
+    await relaunch(services);
+
+    const expectedDirectories = new Set(['outputs', 'pending-deletion', 'scan-markers']);
+    expect(new Set(listSpy.mock.calls.flat())).toEqual(expectedDirectories);
+  });
+
+  test('removes temporary and unreferenced files 30 days after the last scan', async () => {
     const expectedPaths = services.files.listAllPaths();
     const directories = ['cache/tmp', 'cache/exports', 'cache/DocumentPicker', 'cache/render/id'];
     for (const directory of [
@@ -150,6 +164,7 @@ describe('a library with three free photos and one Pro photo', () => {
     ]) {
       await services.files.writeBytes(`${directory}/file.json`, Uint8Array.of(1));
     }
+    jest.useFakeTimers({ now: Date.now() + 30 * DAY_MS });
 
     await relaunch(services);
 

@@ -5,6 +5,7 @@ import { isOnPhone, toImportedPhoto, withRollFieldsOf } from '../../models/photo
 import { discardFiles, requireFileSize, withTemporaryFile } from '../fileOperations';
 import { settlePendingDeletions } from '../library/pendingDeletions';
 import { saveImportedPhoto, selectRecordForOriginal } from '../library/photoRecords';
+import { withScanMarker } from '../library/scanSchedule';
 import { writeSidecar } from '../library/sidecar';
 import { checkImportQuota } from './importChecks';
 import { isOriginalIntact, replaceOriginal } from './repairOriginal';
@@ -30,15 +31,7 @@ async function createImportedRecord(transaction, newPhoto, original) {
   });
 }
 
-/**
- * Moves a verified container from `temporaryPath` into the library. Deduplication, the quota, the
- * record and the counter share one transaction, so concurrent imports cannot exceed the limit.
- * A duplicate replaces the stored original only if that is damaged.
- *
- * @param newPhoto The record to create, unless the library has one with its identity.
- * @returns {Promise<{ photo, isDuplicate: boolean }>}
- */
-export async function storeOriginal(services, temporaryPath, { newPhoto, info, sensorSha1 }) {
+async function commitOriginal(services, temporaryPath, { newPhoto, info, sensorSha1 }) {
   const { database, files } = services;
   const sizeBytes = await requireFileSize(files, temporaryPath);
   const original = { info, sensorSha1, sizeBytes, importedAt: new Date().toISOString() };
@@ -68,6 +61,18 @@ export async function storeOriginal(services, temporaryPath, { newPhoto, info, s
   } finally {
     if (isRepair) await Promise.allSettled([settlePendingDeletions(services)]);
   }
+}
+
+/**
+ * Moves a verified container from `temporaryPath` into the library. Deduplication, the quota, the
+ * record and the counter share one transaction, so concurrent imports cannot exceed the limit.
+ * A duplicate replaces the stored original only if that is damaged.
+ *
+ * @param newPhoto The record to create, unless the library has one with its identity.
+ * @returns {Promise<{ photo, isDuplicate: boolean }>}
+ */
+export function storeOriginal(services, temporaryPath, original) {
+  return withScanMarker(services, () => commitOriginal(services, temporaryPath, original));
 }
 
 /** Like storeOriginal, for the container that verifyOriginal assembled from a raw and its metadata. */

@@ -11,6 +11,7 @@ import {
 } from '../../models/paths';
 import { createPhotoFromInfo, toImportedPhoto } from '../../models/photo';
 import { getFreeImportsLeft, usesFreeImport } from '../../models/quota';
+import { isInvalidFileCode } from '../../utils/errorCodes';
 import { discardFiles, openByteSource } from '../fileOperations';
 import { saveImportedPhoto, selectRecordForOriginal } from './photoRecords';
 import { readSidecar, writeSidecar } from './sidecar';
@@ -52,7 +53,8 @@ async function indexOriginal(services, photoId, sidecar) {
 
 /**
  * Adds a record for each original that has none, after an interrupted import or the loss of the
- * database. An original that cannot be indexed stays in place for the next launch.
+ * database. An original that cannot be indexed stays in place. Resolves to false if another
+ * attempt may index more.
  */
 export async function indexOriginals(services) {
   const { database, files } = services;
@@ -70,7 +72,13 @@ export async function indexOriginals(services) {
     if (sidecar?.isFreeImport) await restoreFreeImport(database, sidecar);
     else if (!originalIds.has(photoId)) await discardFiles(files, [getSidecarPath(photoId)]);
   }
+  let isComplete = true;
   for (const photoId of originalIds) {
-    await Promise.allSettled([indexOriginal(services, photoId, sidecars.get(photoId))]);
+    try {
+      await indexOriginal(services, photoId, sidecars.get(photoId));
+    } catch (error) {
+      if (!isInvalidFileCode(error.code)) isComplete = false;
+    }
   }
+  return isComplete;
 }
