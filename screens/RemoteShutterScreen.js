@@ -20,16 +20,19 @@ import { translateError } from '../utils/translateError';
 
 const SHUTTER_SIZES = { tall: 132, short: 96 };
 
-function ShutterNotice({ isConnected, error }) {
+function ShutterNotice({ isConnected, error, syncErrorCode }) {
   const { t } = useLanguage();
   if (!isConnected) return <Notice title={t('shutter.disconnected')} />;
+  if (!error) {
+    return <Notice title={t('shutter.taken')} message={translateError(t, syncErrorCode).title} />;
+  }
   const { title, message } = translateError(t, error.code);
   return <Notice tone="error" title={title} message={error.cameraMessage ?? message} />;
 }
 
 export default function RemoteShutterScreen({ navigation }) {
   const { t } = useLanguage();
-  const { state, serial, takePhoto } = useCameraSession();
+  const { state, serial, lastError, isSyncing, connect, takePhoto } = useCameraSession();
   const isShortScreen = useIsShortScreen();
   const [shot, setShot] = useState({ status: 'ready' });
   const [takenFileIds, setTakenFileIds] = useState([]);
@@ -60,7 +63,20 @@ export default function RemoteShutterScreen({ navigation }) {
     navigation.navigate(isOnPhone(photo) ? 'Editor' : 'CameraPhotoDetail', { photoId: photo.id });
   }
 
-  const hasNotice = !isConnected || shot.status === 'failed';
+  const hasSyncFailed = shot.status === 'taken' && lastError !== null;
+  const hasNotice = !isConnected || shot.status === 'failed' || hasSyncFailed;
+
+  function renderStatus() {
+    if (!isConnected) return <Button label={t('connect.connect')} onPress={handleConnect} />;
+    if (hasSyncFailed)
+      return <Button label={t('connect.refresh')} isBusy={isSyncing} onPress={connect} />;
+    return (
+      <Text variant="footnote" color="secondaryText" isCentered>
+        {t(isWaiting ? 'shutter.waiting' : 'shutter.ready')}
+      </Text>
+    );
+  }
+
   const footer = (
     <>
       <ShutterButton
@@ -69,15 +85,7 @@ export default function RemoteShutterScreen({ navigation }) {
         isDisabled={!isConnected}
         onPress={handleShutterPress}
       />
-      <View style={styles.status}>
-        {isConnected ? (
-          <Text variant="footnote" color="secondaryText" isCentered>
-            {t(isWaiting ? 'shutter.waiting' : 'shutter.ready')}
-          </Text>
-        ) : (
-          <Button label={t('connect.connect')} onPress={handleConnect} />
-        )}
-      </View>
+      <View style={styles.status}>{renderStatus()}</View>
     </>
   );
 
@@ -93,7 +101,9 @@ export default function RemoteShutterScreen({ navigation }) {
           onOpenPhoto={handleOpenPhoto}
         />
       )}
-      {hasNotice && <ShutterNotice isConnected={isConnected} error={shot.error} />}
+      {hasNotice && (
+        <ShutterNotice isConnected={isConnected} error={shot.error} syncErrorCode={lastError} />
+      )}
     </ScreenLayout>
   );
 }

@@ -4,7 +4,6 @@ import { combineSubscriptions } from '../utils/combineSubscriptions';
 import { getErrorCode } from '../utils/errorCodes';
 import { connectCamera } from './connectCamera';
 import { syncRoll } from './syncRoll';
-import { takePhoto } from './takePhoto';
 
 const BATTERY_REFRESH_INTERVAL_MS = 60_000;
 
@@ -31,12 +30,10 @@ export function createCameraSession(services, onChange) {
     onChange(session);
   }
 
-  const getIdentity = () => ({ serial: session.serial, model: session.model });
-
   async function runSync() {
     if (session.state !== 'connected') return false;
     updateSession({ isSyncing: true });
-    const lastError = await syncRoll(services, getIdentity()).then(() => null, getErrorCode);
+    const lastError = await syncRoll(services, session).then(() => null, getErrorCode);
     if (session.state !== 'connected') return false;
     updateSession({ isSyncing: false, lastError });
     return lastError === null;
@@ -102,8 +99,15 @@ export function createCameraSession(services, onChange) {
 
     disconnect: () => camera.disconnect(),
 
-    /** Resolves to the new photo's `cameraFileId` once it is in the library. */
-    takePhoto: () => takePhoto(services, getIdentity()),
+    /**
+     * Resolves to the new photo's `cameraFileId` after the sync that its event starts. A failure of
+     * that sync sets `lastError` and does not reject, because the photo was taken.
+     */
+    async takePhoto() {
+      const { id } = await camera.fireShutter();
+      await syncMutex.waitForUnlock();
+      return id;
+    },
   };
 
   return { actions, observeCamera };

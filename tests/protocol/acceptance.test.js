@@ -3,10 +3,10 @@
 import { getPhoto, listPhotos } from '../../database/photos';
 import { computeSha1 } from '../../dev/scenes/container';
 import { createByteSource } from '../../modules/light-field/formats';
+import { createCameraSession } from '../../workflows/cameraSession';
 import { createPhotoStorage } from '../../workflows/createPhotoStorage';
 import { importPhoto } from '../../workflows/importPhoto';
 import { createPhotoStore } from '../../workflows/photoStore';
-import { takePhoto } from '../../workflows/takePhoto';
 import { createTestServices } from '../support/createTestServices';
 import { connectAndSync, getFreeImportsUsed } from '../support/library';
 import { setUpSimulatedCameras } from '../support/simulatedCamera';
@@ -90,8 +90,11 @@ describe.each(['gen1', 'gen2'])('with a simulated %s camera', (model) => {
 
   test('check 12: the shutter adds a camera photo', async () => {
     const { services } = await connectLibrary({ model });
+    const session = createCameraSession(services, jest.fn());
+    const stopObserving = session.observeCamera();
 
-    const cameraFileId = await takePhoto(services, services.camera.getIdentity());
+    const cameraFileId = await session.actions.takePhoto();
+    stopObserving();
 
     expect(await listPhotos(services.database)).toContainEqual(
       expect.objectContaining({ cameraFileId, state: 'onCamera' }),

@@ -75,3 +75,14 @@ test('disables the shutter after a lost link until Connect succeeds', async () =
 
   expect(await screen.findByText('Tap to take a photo')).toBeOnTheScreen();
 });
+
+test('confirms a photo whose sync fails, and offers to sync again', async () => {
+  const controls = await openRemoteShutter({ listErrorCode: 'incompleteRoll' });
+  await pressControl('Shutter');
+  expect(await screen.findByRole('alert')).toHaveTextContent(/Photo taken/);
+  controls.configure({ listErrorCode: null });
+
+  await pressControl(/^Refresh/);
+
+  expect(await screen.findByText(/^Last photo · /)).toBeOnTheScreen();
+});

@@ -101,3 +101,22 @@ test('syncs a burst of deletions on the camera with two listings', async () => {
   expect(await listPhotos(services.database)).toEqual([]);
   expect(listRoll).toHaveBeenCalledTimes(2);
 });
+
+test('takePhoto adds the photo with one listing', async () => {
+  await actions.connect();
+  const listRoll = jest.spyOn(services.camera, 'listRoll');
+
+  await actions.takePhoto();
+
+  expect(await listPhotos(services.database)).toHaveLength(6);
+  expect(listRoll).toHaveBeenCalledTimes(1);
+});
+
+test('takePhoto succeeds although its sync fails', async () => {
+  await actions.connect();
+  controls.configure({ listErrorCode: 'incompleteRoll' });
+
+  expect(await actions.takePhoto()).toBe((await controls.getRoll()).at(-1).id);
+
+  expect(sessions.at(-1).lastError).toBe('incompleteRoll');
+});
