@@ -1,5 +1,4 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback } from 'react';
 import { ActivityIndicator, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -19,8 +18,8 @@ import { usePhotos } from '../contexts/PhotosContext';
 import { useBackgroundDevelopment } from '../hooks/useBackgroundDevelopment';
 import { useFileImport } from '../hooks/useFileImport';
 import { useLayoutSize } from '../hooks/useLayoutSize';
+import { useOpenPhoto } from '../hooks/useOpenPhoto';
 import { useSelection } from '../hooks/useSelection';
-import { isOnPhone } from '../models/photo';
 import { colors } from '../theme';
 
 export default function GalleryScreen({ navigation }) {
@@ -29,6 +28,7 @@ export default function GalleryScreen({ navigation }) {
   const windowSize = useWindowDimensions();
   const [layoutSize, handleLayout] = useLayoutSize();
   const { photos, isLoading } = usePhotos();
+  const openPhoto = useOpenPhoto();
   const session = useCameraSession();
   const { importFiles, isPicking } = useFileImport();
   const { selectedIds, isSelecting, togglePhotos, startSelection, endSelection } = useSelection();
@@ -38,12 +38,6 @@ export default function GalleryScreen({ navigation }) {
   const hasPhotos = photos.length > 0;
   const isEmpty = !isLoading && !hasPhotos;
   const selectedPhotos = isSelecting ? photos.filter((photo) => selectedIds.has(photo.id)) : [];
-
-  const handlePressPhoto = useCallback(
-    (photo) =>
-      navigation.navigate(isOnPhone(photo) ? 'Editor' : 'CameraPhotoDetail', { photoId: photo.id }),
-    [navigation],
-  );
 
   const cameraButton = isConnected ? (
     <Button
@@ -111,7 +105,7 @@ export default function GalleryScreen({ navigation }) {
         <PhotoGrid
           width={(layoutSize ?? windowSize).width}
           selectedIds={selectedIds}
-          onPressPhoto={handlePressPhoto}
+          onPressPhoto={openPhoto}
           onTogglePhotos={togglePhotos}
         />
       )}

@@ -13,7 +13,7 @@ import { useCameraSession } from '../contexts/CameraSessionContext';
 import { useLanguage } from '../contexts/LanguageContext';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useIsShortScreen } from '../hooks/useIsShortScreen';
-import { isOnPhone } from '../models/photo';
+import { useOpenPhoto } from '../hooks/useOpenPhoto';
 import { sizes, spacing } from '../theme';
 import { playLightHaptic } from '../utils/haptics';
 import { translateError } from '../utils/translateError';
@@ -33,6 +33,7 @@ function ShutterNotice({ isConnected, error, syncErrorCode }) {
 export default function RemoteShutterScreen({ navigation }) {
   const { t } = useLanguage();
   const { state, serial, lastError, isSyncing, connect, takePhoto } = useCameraSession();
+  const openPhoto = useOpenPhoto();
   const isShortScreen = useIsShortScreen();
   const [shot, setShot] = useState({ status: 'ready' });
   const [takenFileIds, setTakenFileIds] = useState([]);
@@ -57,10 +58,6 @@ export default function RemoteShutterScreen({ navigation }) {
   function handleConnect() {
     setShot({ status: 'ready' });
     navigation.navigate('Connect');
-  }
-
-  function handleOpenPhoto(photo) {
-    navigation.navigate(isOnPhone(photo) ? 'Editor' : 'CameraPhotoDetail', { photoId: photo.id });
   }
 
   const hasSyncFailed = shot.status === 'taken' && lastError !== null;
@@ -98,7 +95,7 @@ export default function RemoteShutterScreen({ navigation }) {
           serial={serial}
           takenFileIds={takenFileIds}
           showsStrip={!hasNotice}
-          onOpenPhoto={handleOpenPhoto}
+          onOpenPhoto={openPhoto}
         />
       )}
       {hasNotice && (
