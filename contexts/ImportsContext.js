@@ -34,7 +34,7 @@ export function ImportsProvider({ children }) {
  * - `enqueuePhotos(photos)` and `enqueueFiles(pickedFiles)`; a photo that is already queued is ignored
  * - `removeJob(jobId)` removes one job in any state, and `cancelUnfinishedJobs()` every unfinished one
  * - `retryFailedJobs()` queues the jobs that `canRetryJob` accepts again
- * - `dismissJobs()` removes the finished jobs
+ * - `dismissJobs(jobs)` removes finished jobs whose result the user has seen
  */
 export function useImports() {
   return useContext(ImportsContext).actions;

@@ -168,7 +168,7 @@ export function createImportQueue(services) {
     removeJob: (jobId) => removeJobs((job) => job.id === jobId),
     cancelUnfinishedJobs: () => removeJobs((job) => !isJobFinished(job)),
     retryFailedJobs: () => updateJobs(canRetryJob, QUEUED_JOB_FIELDS),
-    dismissJobs: () => removeJobs(isJobFinished),
+    dismissJobs: (jobs) => removeJobs((job) => jobs.includes(job)),
   };
 
   /** Follows the camera, the app's state and the entitlement until the returned function is called. */

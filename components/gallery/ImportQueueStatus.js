@@ -1,15 +1,14 @@
 import { useImportQueue, useImports } from '../../contexts/ImportsContext';
 import { useLanguage } from '../../contexts/LanguageContext';
 import { useImportPaywall } from '../../hooks/useImportPaywall';
-import { usePaywall } from '../../hooks/usePaywall';
 import ImportResult from './ImportResult';
 import QueueCard from './QueueCard';
+import WaitingQueue from './WaitingQueue';
 
 export default function ImportQueueStatus() {
   const { t, format } = useLanguage();
   const { status, jobs, finishedCount, fraction, secondsLeft } = useImportQueue();
   const { cancelUnfinishedJobs } = useImports();
-  const requestPro = usePaywall();
   useImportPaywall(status === 'blocked');
 
   const closeAction = { label: t('queue.stop'), onPress: cancelUnfinishedJobs };
@@ -25,23 +24,8 @@ export default function ImportQueueStatus() {
         />
       );
     case 'paused':
-      return (
-        <QueueCard
-          title={t('queue.paused')}
-          message={t('queue.pausedMessage')}
-          fraction={fraction}
-          closeAction={closeAction}
-        />
-      );
     case 'blocked':
-      return (
-        <QueueCard
-          title={t('queue.blocked', { count: jobs.length - finishedCount })}
-          message={t('queue.blockedMessage')}
-          action={{ label: t('queue.getPro'), onPress: () => requestPro('import') }}
-          closeAction={closeAction}
-        />
-      );
+      return <WaitingQueue closeAction={closeAction} />;
     case 'finished':
       return <ImportResult jobs={jobs} />;
     default:

@@ -19,12 +19,13 @@ export default function ImportResult({ jobs }) {
   const importedCount = jobs.filter((job) => job.status === 'imported').length;
   const failedJobs = jobs.filter((job) => job.status === 'failed');
   const isFullSuccess = importedCount === jobs.length;
+  const handleDismiss = () => dismissJobs(jobs);
 
   useEffect(() => {
     if (!isFocused || !isFullSuccess) return;
     showToast(t('queue.imported', { count: importedCount }));
-    dismissJobs();
-  }, [isFocused, isFullSuccess, importedCount, dismissJobs, t]);
+    dismissJobs(jobs);
+  }, [isFocused, isFullSuccess, importedCount, jobs, dismissJobs, t]);
 
   if (!isFocused || isFullSuccess) return null;
   if (showsDetails || !failedJobs.some((job) => job.source === 'camera')) {
@@ -33,6 +34,7 @@ export default function ImportResult({ jobs }) {
         importedCount={importedCount}
         duplicateCount={jobs.length - importedCount - failedJobs.length}
         failedJobs={failedJobs}
+        onDismiss={handleDismiss}
       />
     );
   }
@@ -41,7 +43,7 @@ export default function ImportResult({ jobs }) {
       title={t('queue.failed', { count: failedJobs.length })}
       message={t('queue.importedOfTotal', { imported: importedCount, total: jobs.length })}
       action={{ label: t('queue.details'), onPress: () => setShowsDetails(true) }}
-      closeAction={{ label: t('common.close'), onPress: dismissJobs }}
+      closeAction={{ label: t('common.close'), onPress: handleDismiss }}
     />
   );
 }

@@ -36,21 +36,26 @@ function FailureRow({ errorCode, jobs }) {
 }
 
 /** What was imported, what was already on the phone, and each refusal under its cause. */
-export default function ImportSummaryDialog({ importedCount, duplicateCount, failedJobs }) {
+export default function ImportSummaryDialog({
+  importedCount,
+  duplicateCount,
+  failedJobs,
+  onDismiss,
+}) {
   const { t } = useLanguage();
-  const { dismissJobs, retryFailedJobs } = useImports();
+  const { retryFailedJobs } = useImports();
   const errorCodes = [...new Set(failedJobs.map((job) => job.errorCode))];
 
   return (
     <Dialog
       title={t(importedCount > 0 ? 'queue.summaryTitle' : 'queue.nothingImported')}
       actions={[
-        <Button key="done" variant="raised" label={t('common.done')} onPress={dismissJobs} />,
+        <Button key="done" variant="raised" label={t('common.done')} onPress={onDismiss} />,
         failedJobs.some(canRetryJob) && (
           <Button key="retry" label={t('common.retry')} onPress={retryFailedJobs} />
         ),
       ]}
-      onDismiss={dismissJobs}
+      onDismiss={onDismiss}
     >
       {importedCount > 0 && (
         <SummaryRow

@@ -140,6 +140,33 @@ describe('the import queue', () => {
   });
 });
 
+describe('a queue that waits for another camera', () => {
+  async function switchCamera() {
+    const services = await startQueue(2, { holdAtFraction: 0.5 });
+    await screen.findByText('Importing 1 of 2');
+    services.camera.controls.configure({ serial: 'A999999999' });
+    await screen.findByText('Import paused');
+    await services.camera.connect();
+    return services;
+  }
+
+  test('says so', async () => {
+    await switchCamera();
+
+    expect(await screen.findByText(/^Another camera is connected/)).toBeOnTheScreen();
+  });
+
+  test('reports a file that is refused meanwhile, and keeps waiting', async () => {
+    const services = await switchCamera();
+
+    await pickFiles(services, [createPickedFile('holiday.jpg', new Uint8Array(500))]);
+    await screen.findByText('holiday.jpg');
+    await pressControl('Done');
+
+    expect(await screen.findByText('Import paused')).toBeOnTheScreen();
+  });
+});
+
 describe('Import from Files', () => {
   test('confirms an import in which every file is new', async () => {
     const services = await renderApp();

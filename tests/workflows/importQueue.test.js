@@ -130,7 +130,7 @@ test('forgets the job of an imported photo that is deleted', async () => {
 test('dismissJobs empties a finished queue', async () => {
   await enqueuePhotos(1);
 
-  queue.actions.dismissJobs();
+  queue.actions.dismissJobs(queue.getState().jobs);
 
   await expectQueue('idle', []);
 });
