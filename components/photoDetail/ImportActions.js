@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEntitlement } from '../../contexts/EntitlementContext';
 import { useImportJob, useImports } from '../../contexts/ImportsContext';
 import { useLanguage } from '../../contexts/LanguageContext';
+import { useCameraWaitMessage } from '../../hooks/useCameraWaitMessage';
 import { useImportPaywall } from '../../hooks/useImportPaywall';
 import { isJobFinished } from '../../models/importJob';
 import Button from '../Button';
@@ -19,21 +20,27 @@ export default function ImportActions({ photo, isCameraConnected }) {
   const { isNextImportFree } = useEntitlement();
   const { enqueuePhotos, removeJob } = useImports();
   const job = useImportJob(photo.id);
+  const waitMessage = useCameraWaitMessage(job);
   const handleCancel = () => removeJob(job.id);
   useImportPaywall(Boolean(job?.isBlocked), handleCancel);
 
   const quotaNote =
     isNextImportFree && !photo.isFreeImport ? t('photoDetail.usesFreeImport') : null;
 
-  function getProgressNote() {
-    if (job.status === 'retrying') return t('photoDetail.retryingMessage');
-    return job.status === 'queued' && !isCameraConnected ? t('queue.pausedMessage') : quotaNote;
-  }
+  const connectButton = (
+    <Button
+      icon="wifi"
+      label={t('photoDetail.connectToImport')}
+      onPress={() => navigation.navigate('Connect')}
+    />
+  );
 
   if (job && !job.isBlocked && !isJobFinished(job)) {
+    const note = job.status === 'retrying' ? t('photoDetail.retryingMessage') : quotaNote;
     return (
       <>
-        <ImportProgress job={job} note={getProgressNote()} />
+        <ImportProgress job={job} note={waitMessage ?? note} />
+        {waitMessage && connectButton}
         <CancelButton onPress={handleCancel} />
       </>
     );
@@ -44,11 +51,7 @@ export default function ImportActions({ photo, isCameraConnected }) {
     return (
       <>
         {errorNotice ?? <Notice message={t('photoDetail.disconnected')} />}
-        <Button
-          icon="wifi"
-          label={t('photoDetail.connectToImport')}
-          onPress={() => navigation.navigate('Connect')}
-        />
+        {connectButton}
       </>
     );
   }

@@ -105,3 +105,16 @@ test('a blocked import resumes after a purchase', async () => {
 
   expect(await screen.findByText('Export Photo')).toBeOnTheScreen();
 });
+
+test("offers Connect after a purchase made away from the camera's Wi-Fi", async () => {
+  const { camera } = await openDetail({ importedCount: 3 });
+  await pressControl('Import');
+  await screen.findByText('Subscribe');
+  camera.controls.dropConnection();
+  await pressControl('Subscribe');
+
+  await pressControl('Connect to import');
+  await pressControl('Connect');
+
+  expect(await screen.findByText('Export Photo')).toBeOnTheScreen();
+});
