@@ -6,10 +6,23 @@ import { translateError } from './translateError';
 const SHORT_DURATION_MS = 2500;
 const LONG_DURATION_MS = 6000;
 
-/** Confirms a success. `action` is an optional `{ label, onPress }`. */
+let latestToast = null;
+
+function presentToast(toast) {
+  latestToast = toast;
+  Toast.show(toast);
+  return function hideToast() {
+    if (latestToast === toast) Toast.hide();
+  };
+}
+
+/**
+ * Confirms a success. `action` is an optional `{ label, onPress }`. Returns a function that hides
+ * this toast, unless another has replaced it.
+ */
 export function showToast(title, action) {
   AccessibilityInfo.announceForAccessibility(title);
-  Toast.show({
+  return presentToast({
     type: 'success',
     text1: title,
     props: { action },
@@ -20,7 +33,7 @@ export function showToast(title, action) {
 export function showErrorToast(t, error) {
   const { title, message } = translateError(t, error.code);
   AccessibilityInfo.announceForAccessibility(`${title}\n${message}`);
-  Toast.show({
+  presentToast({
     type: 'error',
     text1: title,
     text2: message,

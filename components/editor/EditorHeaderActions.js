@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useLanguage } from '../../contexts/LanguageContext';
@@ -11,11 +12,15 @@ import IconButton from '../IconButton';
 export default function EditorHeaderActions({ store, isReady, onShowInfo }) {
   const { t } = useLanguage();
   const hasEdits = useStoreValue(store, isEdited);
+  const hideUndoToastRef = useRef(null);
+
+  // Once the Editor has closed, nothing saves a change to `store`.
+  useEffect(() => () => hideUndoToastRef.current?.(), []);
 
   function handleReset() {
     const previousEdit = getCurrentEdit(store.getState());
     store.changeEdit(store.getState().defaultEdit);
-    showToast(t('editor.resetDone'), {
+    hideUndoToastRef.current = showToast(t('editor.resetDone'), {
       label: t('editor.undo'),
       onPress: () => store.changeEdit(previousEdit),
     });

@@ -157,6 +157,18 @@ describe('the sliders', () => {
     await expectPreviewFrame(services, { brightness: 1, contrast: 0 });
   });
 
+  test('Undo is not offered after the Editor is left', async () => {
+    await renderEditor();
+    moveSlider('aperture', 0.25);
+    await pressControl('Reset');
+    await screen.findByText('Undo');
+
+    goBack();
+
+    await screen.findByTestId('gallery');
+    expect(screen.queryByText('Undo')).toBeNull();
+  });
+
   test('Reset can be undone', async () => {
     const services = await renderEditor();
     moveSlider('aperture', 0.25);
