@@ -53,6 +53,10 @@ function createBrowserServices(device) {
       saveFile: downloadFile,
     },
     sharing: { shareFile: downloadFile },
+    systemSettings: {
+      openAppSettings: () => window.alert('A phone opens the settings of Refocal here.'),
+      openNetworkSettings: () => window.alert('A phone opens its network settings here.'),
+    },
     documentPicker: createBrowserDocumentPicker(),
     lightField: createLightField({
       appState,

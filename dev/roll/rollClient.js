@@ -7,7 +7,7 @@ export function createRollLoader(serverUrl) {
       const query = new URLSearchParams({ model, shotCount, ...parameters });
       const url = `${serverUrl}${ROLL_PATH}/${resource}?${query}`;
       const response = await fetch(url);
-      if (!response.ok) throw new Error(`GET ${url} returned status ${response.status}`);
+      if (!response.ok) throw new Error(`GET ${url} failed: ${await response.text()}`);
       return response;
     }
 

@@ -23,7 +23,6 @@ export function createRollMiddleware(metroMiddleware) {
     createRollResponse(loadRoll, new URL(request.url, 'http://localhost')).then(
       ({ status, contentType, body }) =>
         response.writeHead(status, { 'Content-Type': contentType }).end(body),
-      next,
     );
   };
 }

@@ -14,7 +14,15 @@ const PHOTO_RESOURCES = new Map([
 ]);
 
 /** Answers one request of rollClient.js from `loadRoll`, as `{ status, contentType, body }`. */
-export async function createRollResponse(loadRoll, { pathname, searchParams }) {
+export function createRollResponse(loadRoll, url) {
+  return readResource(loadRoll, url).catch((error) => ({
+    status: 500,
+    contentType: 'text/plain',
+    body: error.message,
+  }));
+}
+
+async function readResource(loadRoll, { pathname, searchParams }) {
   const model = searchParams.get('model');
   const shotCount = Number(searchParams.get('shotCount'));
   if (!MODELS.includes(model) || !(shotCount >= 0 && shotCount <= MAX_SHOT_COUNT)) return NOT_FOUND;

@@ -59,8 +59,9 @@ export function waitForRefinement({ page }) {
   return page.evaluate(async () => (await window.rendererPromise).refine());
 }
 
-export function waitForThumbnails({ page }) {
-  return page.waitForFunction(() =>
+export async function waitForThumbnails(app) {
+  await steps.getTiles(app).first().waitFor();
+  await app.page.waitForFunction(() =>
     [...document.querySelectorAll('[data-testid=photo-tile]')].every(
       (tile) => tile.querySelector('img')?.complete,
     ),
