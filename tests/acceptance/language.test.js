@@ -1,3 +1,4 @@
+import { connectCamera, importPhoto } from '../../scripts/browserApp/steps';
 import { setUpApp } from './setUpApp';
 
 const ARABIC_LETTER = /\p{Script=Arabic}/u;
@@ -15,4 +16,15 @@ test('check 11: choosing Arabic translates the app and lays it out from right to
   await page.getByRole('heading', { name: ARABIC_LETTER }).waitFor();
   const rowLabel = await page.getByText('Deutsch').boundingBox();
   expect(rowLabel.x).toBeGreaterThan(page.viewportSize().width / 2);
+});
+
+test('in Arabic the thumb of a slider at its maximum is on the left', async () => {
+  const app = await openApp({ language: 'ar' });
+  await connectCamera(app);
+
+  await importPhoto(app, 'IMG_0001');
+
+  // The thumb lies between the two halves of the track.
+  const thumb = app.page.getByTestId('aperture-slider').locator('> div').nth(1);
+  expect((await thumb.boundingBox()).x).toBeLessThan(app.page.viewportSize().width / 2);
 });

@@ -1,17 +1,13 @@
 import { startBrowserSession } from '../../scripts/browserApp';
 import { loadSmallRoll } from '../support/smallRoll';
 
-// Large enough for a difference in sharpness to be measurable on the screen.
-const SENSOR_SCALE = 2;
-
-const loadRoll = (model, options) => loadSmallRoll(model, { ...options, scale: SENSOR_SCALE });
-
 /**
  * Returns `openApp(options)`, which starts a fresh install of the dev entry point with small photos
  * on the fake camera. Every test also fails if the app logs an error or a warning, or requests
  * anything from a host other than its own server.
  */
-export function setUpApp() {
+export function setUpApp({ sensorScale = 1 } = {}) {
+  const loadRoll = (model, options) => loadSmallRoll(model, { ...options, scale: sensorScale });
   let session;
   let app;
 
