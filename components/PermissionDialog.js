@@ -1,15 +1,15 @@
-import { Linking } from 'react-native';
-
 import { useLanguage } from '../contexts/LanguageContext';
+import { useServices } from '../contexts/ServicesContext';
 import Button from './Button';
 import Dialog from './Dialog';
 
 export default function PermissionDialog({ onShare, onClose }) {
   const { t } = useLanguage();
+  const { systemSettings } = useServices();
 
   function handleOpenSettings() {
     onClose();
-    Linking.openSettings();
+    systemSettings.openAppSettings();
   }
 
   return (

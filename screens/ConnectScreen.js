@@ -1,4 +1,4 @@
-import { Linking, Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import Button from '../components/Button';
 import CameraDetails from '../components/connect/CameraDetails';
@@ -9,14 +9,9 @@ import ScreenLayout from '../components/ScreenLayout';
 import Text from '../components/Text';
 import { useCameraSession } from '../contexts/CameraSessionContext';
 import { useLanguage } from '../contexts/LanguageContext';
+import { useServices } from '../contexts/ServicesContext';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useIsShortScreen } from '../hooks/useIsShortScreen';
-
-// iOS has no public link to its Wi-Fi page. The app's own page holds the Local Network switch.
-function openNetworkSettings() {
-  if (Platform.OS === 'android') Linking.sendIntent('android.settings.WIFI_SETTINGS');
-  else Linking.openSettings();
-}
 
 function getProgressLabel(t, { state, isSyncing }) {
   if (state === 'connecting') return t('connect.connecting');
@@ -25,6 +20,7 @@ function getProgressLabel(t, { state, isSyncing }) {
 
 export default function ConnectScreen({ navigation }) {
   const { t } = useLanguage();
+  const { systemSettings } = useServices();
   const session = useCameraSession();
   const isShortScreen = useIsShortScreen();
   const progressLabel = getProgressLabel(t, session);
@@ -49,7 +45,11 @@ export default function ConnectScreen({ navigation }) {
       {isConnected ? (
         <Button variant="plain" label={t('connect.disconnect')} onPress={session.disconnect} />
       ) : (
-        <Button variant="plain" label={t('common.openSettings')} onPress={openNetworkSettings} />
+        <Button
+          variant="plain"
+          label={t('common.openSettings')}
+          onPress={() => systemSettings.openNetworkSettings()}
+        />
       )}
     </>
   );

@@ -8,6 +8,7 @@ import { createMediaLibrary } from './mediaLibrary';
 import { createNetwork } from './network';
 import { createSharing } from './sharing';
 import { createSqlite } from './sqlite';
+import { createSystemSettings } from './systemSettings';
 
 /** Creates every service that needs only the phone. An entry point adds the camera and the store. */
 export function createPhoneServices() {
@@ -27,5 +28,6 @@ export function createPhoneServices() {
     network: createNetwork(),
     sharing: createSharing(),
     sqlite: createSqlite(),
+    systemSettings: createSystemSettings(),
   };
 }

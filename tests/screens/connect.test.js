@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 
+import { createSystemSettings } from '../../services/systemSettings';
 import { createUnopenedServices } from '../support/createTestServices';
 import { pressControl, renderApp } from '../support/renderApp';
 
@@ -56,7 +57,7 @@ test.each([
 });
 
 test('opens the system settings', async () => {
-  await openConnect();
+  await openConnect({}, { systemSettings: createSystemSettings() });
 
   await pressControl('Open Settings');
 

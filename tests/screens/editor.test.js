@@ -210,6 +210,16 @@ describe('Export Photo', () => {
     await waitFor(() => expect(services.sharing.sharedFiles).toHaveLength(1));
   });
 
+  test("offers the app's settings when library access is denied", async () => {
+    const services = await renderEditor();
+    services.mediaLibrary.isPermissionGranted = false;
+    await pressControl('Export Photo');
+
+    await pressControl('Open Settings');
+
+    expect(services.systemSettings.openedPages).toEqual(['app']);
+  });
+
   test('resumes after a purchase', async () => {
     const services = await renderEditor({ isProOnly: true });
     await pressControl('Export Photo');

@@ -29,7 +29,7 @@ export function createPickedFile(name, bytes) {
   return file;
 }
 
-/** The photo library, the share sheet and the file picker. */
+/** The photo library, the share sheet, the file picker and the Settings app. */
 function createSystemSheets(files) {
   async function readUri(uri, mimeType) {
     return { uri, mimeType, bytes: await files.readBytes(uri.replace(files.getUri(''), '')) };
@@ -49,14 +49,20 @@ function createSystemSheets(files) {
     nextFiles: [],
     pickFiles: async () => documentPicker.nextFiles.splice(0),
   };
-  return { mediaLibrary, sharing, documentPicker };
+  const systemSettings = {
+    openedPages: [],
+    openAppSettings: async () => systemSettings.openedPages.push('app'),
+    openNetworkSettings: async () => systemSettings.openedPages.push('network'),
+  };
+  return { mediaLibrary, sharing, documentPicker, systemSettings };
 }
 
 /**
  * The services that an entry point passes to App, with real SQLite and real file formats. Tests
  * control them through `camera.controls`, `entitlements.controls`, `lightField.controls`,
  * `appState.setActive`, `files.disk`, `sqlite.file`, `mediaLibrary.isPermissionGranted` and
- * `documentPicker.nextFiles`, and inspect `mediaLibrary.savedFiles` and `sharing.sharedFiles`.
+ * `documentPicker.nextFiles`, and inspect `mediaLibrary.savedFiles`, `sharing.sharedFiles` and
+ * `systemSettings.openedPages`.
  */
 export async function createUnopenedServices(overrides = {}) {
   const files = createMemoryFiles();
