@@ -18,7 +18,7 @@ function getRowLayout(rows, index) {
 
 /** The virtualised grid of every photo, grouped by day. `selectedIds` is null unless selecting. */
 export default function PhotoGrid({ width, selectedIds, onPressPhoto, onTogglePhotos }) {
-  const { photos, failedThumbnailIds, requestThumbnails, setThumbnailFailed } = usePhotos();
+  const { photos, failedThumbnailIds, requestThumbnails } = usePhotos();
   const columnCount = Math.max(MIN_COLUMN_COUNT, Math.ceil(width / MAX_TILE_SIZE));
   const tileRowHeight = (width + spacing.gridGap) / columnCount;
   const rows = useMemo(
@@ -52,7 +52,6 @@ export default function PhotoGrid({ width, selectedIds, onPressPhoto, onTogglePh
             hasFailedThumbnail={failedThumbnailIds.has(photo.id)}
             onPress={onPressPhoto}
             onTogglePhotos={onTogglePhotos}
-            onThumbnailError={setThumbnailFailed}
           />
         ))}
       </View>

@@ -10,15 +10,7 @@ import Touchable from '../Touchable';
 import TileProgress from './TileProgress';
 
 /** `isSelected` is undefined outside selection mode, which a long press starts. */
-function PhotoTile({
-  photo,
-  size,
-  isSelected,
-  hasFailedThumbnail,
-  onPress,
-  onTogglePhotos,
-  onThumbnailError,
-}) {
+function PhotoTile({ photo, size, isSelected, hasFailedThumbnail, onPress, onTogglePhotos }) {
   const { t, format } = useLanguage();
   const isSelecting = isSelected !== undefined;
   const handleToggle = () => onTogglePhotos([photo.id]);
@@ -36,12 +28,7 @@ function PhotoTile({
       onPress={isSelecting ? handleToggle : () => onPress(photo)}
       onLongPress={handleToggle}
     >
-      <Thumbnail
-        photo={photo}
-        hasFailed={hasFailedThumbnail}
-        style={{ width: size, height: size }}
-        onError={() => onThumbnailError(photo.id)}
-      >
+      <Thumbnail photo={photo} hasFailed={hasFailedThumbnail} style={{ width: size, height: size }}>
         <TileProgress photoId={photo.id} />
         <StateBadge state={photo.state} />
         {isSelecting && (

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 
 import { createPickedFile, createTestServices } from '../support/createTestServices';
 import { cachePro, connectAndSync, importRollPhotos } from '../support/library';
@@ -82,6 +83,20 @@ test('a photo that was deleted on the camera changes its badge at the next sync'
 
 test('mounts as many tiles for a roll of 4,000 as for a roll of 400', async () => {
   expect(await countMountedTiles(4000)).toBe(await countMountedTiles(400));
+});
+
+test('a tile whose file is missing is rendered again', async () => {
+  const services = await createTestServices();
+  await importRollPhotos(services, 1);
+  services.camera.disconnect();
+  const { files } = await renderApp(services);
+  const image = await waitFor(() => screen.UNSAFE_getByType(Image));
+  await files.remove('thumbnails');
+
+  fireEvent(image, 'error');
+
+  expect(screen.UNSAFE_queryAllByProps({ name: 'eye-off-outline' })).not.toHaveLength(0);
+  await waitFor(() => expect(files.listAllPaths('thumbnails/')).toHaveLength(1));
 });
 
 test('a long press starts a selection with that photo', async () => {
