@@ -2,7 +2,6 @@ import { createGpu } from '../../modules/light-field/gl/gpu';
 
 const ALWAYS_ACTIVE_APP_STATE = {
   isActive: () => true,
-  waitUntilActive: async () => {},
   onChange: () => () => {},
 };
 

@@ -41,7 +41,12 @@ test('leaves other textures intact when one is deleted twice', async () => {
 
 test.each([
   ['a missing uniform', 'fillTexel', { uniforms: {} }, 'needs uniform fill'],
-  ['a float target', 'fillTexel', { uniforms: { fill: RED }, format: 'r32f' }, 'not renderable'],
+  [
+    'a float target',
+    'fillTexel',
+    { uniforms: { fill: RED }, format: 'r32f' },
+    'Unknown texture format',
+  ],
   ['a read of rg8', 'fillTexel', { uniforms: { fill: RED }, format: 'rg8' }, 'Only 2D rgba8'],
   ['a feedback loop', 'sampleOwnTarget', {}, 'samples its own target'],
   ['a texture wider than 4096', 'createTexture', { width: 4097, height: 1 }, 'received 4097'],
