@@ -38,7 +38,7 @@ export function generateTestScene() {
         mask: maskDisc(SUBJECT, 130),
       },
       createWallDisc(HIGHLIGHT, 14, 1),
-      createWallDisc(HIGHLIGHT, 215, 0.004),
+      createWallDisc(HIGHLIGHT, 215, 0.012),
       createWallDisc(PLAIN_AREA, 130, 0.2),
       { lambda: WALL.lambda, pattern: createTexturePattern({ contrast: 0.7, featurePixels: 24 }) },
     ],
