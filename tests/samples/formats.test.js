@@ -1,15 +1,14 @@
 import { computeSha1 } from '../../dev/scenes/container';
-import { readMetadataSummary } from '../../modules/light-field/formats';
 import { readPictureBytes, verifyBytes } from '../support/lytroFiles';
 import { readSample } from '../support/samples';
 
 const { closeTo } = expect;
 
+const SENSOR_BYTES = { gen1: 16_137_600, gen2: 51_854_880 };
 const RAW_SAMPLES = [
   {
     name: 'gen1-tea.lfr',
     sensorOffset: 4480,
-    sensorSizeBytes: 16_137_600,
     info: {
       model: 'gen1',
       cameraSerial: 'A103176458',
@@ -31,7 +30,6 @@ const RAW_SAMPLES = [
   {
     name: 'gen2-dinosaurs.lfr.gz',
     sensorOffset: 3_705_328,
-    sensorSizeBytes: 51_854_880,
     info: {
       model: 'gen2',
       cameraSerial: 'B5143909630',
@@ -52,11 +50,11 @@ const RAW_SAMPLES = [
   },
 ];
 
-describe.each(RAW_SAMPLES)('$name', ({ name, sensorOffset, sensorSizeBytes, info, frame }) => {
+describe.each(RAW_SAMPLES)('$name', ({ name, sensorOffset, info, frame }) => {
   const bytes = readSample(`camera/raw/${name}`);
 
   test('verifies, with the hash of its sensor data', async () => {
-    const sensorBytes = bytes.subarray(sensorOffset, sensorOffset + sensorSizeBytes);
+    const sensorBytes = bytes.subarray(sensorOffset, sensorOffset + SENSOR_BYTES[info.model]);
 
     expect((await verifyBytes(bytes)).sensorSha1).toBe(computeSha1(sensorBytes));
   });
@@ -100,12 +98,12 @@ test.each([
 test.each([
   [
     'metadata/gen1-fw1.0.2-frame.json',
-    { frame: { model: 'gen1', wbGains: [1, closeTo(1.28906, 4), closeTo(2.08203, 4)] } },
+    { info: { model: 'gen1' }, frame: { wbGains: [1, closeTo(1.28906, 4), closeTo(2.08203, 4)] } },
   ],
   [
     'metadata/gen1-fw1.2.2-camera.txt',
     {
-      info: { cameraSerial: 'A102381403' },
+      info: { model: 'gen1', cameraSerial: 'A102381403' },
       frame: { grid: { rotation: closeTo(-0.00651292, 7) } },
     },
   ],
@@ -115,7 +113,7 @@ test.each([
   ],
 ])('imports a bare raw described by %s', async (name, expected) => {
   const metadataBytes = readSample(`camera/${name}`);
-  const rawBytes = new Uint8Array(readMetadataSummary(metadataBytes).rawSizeBytes);
+  const rawBytes = new Uint8Array(SENSOR_BYTES[expected.info.model]);
 
   const { containerChunks } = await verifyBytes(rawBytes, metadataBytes);
 

@@ -74,8 +74,14 @@ test.each([
   await expect(verifyBytes(bytes, encodeText(text))).rejects.toMatchObject({ code });
 });
 
-test('readMetadataSummary gives the picture ID and the size of the raw', () => {
-  expect(readMetadataSummary(metadataBytes)).toEqual({ pictureId, rawSizeBytes: rawBytes.length });
+test('readMetadataSummary gives the picture ID', () => {
+  expect(readMetadataSummary(metadataBytes)).toEqual({ pictureId });
+});
+
+test('readMetadataSummary refuses a picture that cannot be developed', () => {
+  const bytes = encodeText(metadataText.replace('"mla"', '"other"'));
+
+  expect(() => readMetadataSummary(bytes)).toThrow(/devices\.mla/);
 });
 
 describe('identifyFile', () => {

@@ -154,12 +154,11 @@ describe('a refused file', () => {
     await expect(verifyBytes(bytes)).rejects.toMatchObject({ name: 'LightFieldError', code });
   });
 
-  test('that is processed names the picture that it was made from', async () => {
+  test('that keeps the reference of absent sensor data gets noLightFieldData', async () => {
     const files = createLytroFiles('gen1', { sectionOrder: ['table', 'metadata'] });
 
     await expect(verifyBytes(files.containerBytes)).rejects.toMatchObject({
       code: 'noLightFieldData',
-      pictureId,
     });
   });
 
