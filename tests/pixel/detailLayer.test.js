@@ -24,6 +24,12 @@ function createPlanePicture(lambda, pattern, options) {
   return generateRawPicture({ ...SIZE, planes: [{ lambda, pattern }], ...options });
 }
 
+function sampleAberratedEdges(x) {
+  const getLevel = (magnification) =>
+    0.3 + 0.25 * Math.tanh((Math.abs(x - 800) / magnification - 700) / 6);
+  return [getLevel(1), getLevel(1), getLevel(1.003)];
+}
+
 describe.each([
   { model: 'gen1', lambda: -4, normalDegrees: 5 },
   { model: 'gen1', lambda: 8, normalDegrees: 95 },
@@ -106,6 +112,11 @@ describe('the detail layer', () => {
       textured: texturedPicture,
       stuck: createPlanePicture(4, texture, { stuckPixels: createRandomPixels(50, SIZE) }),
       noisy: createPlanePicture(4, createFlatPattern([0.2, 0.2, 0.2]), { noiseLevel: 0.05 }),
+      aberrated: createPlanePicture(4, sampleAberratedEdges, {
+        width: 1600,
+        height: 120,
+        sensorOverrides: { colorMatrix: [1, 0, 0, 0, 1, 0, 0, 0, 1] },
+      }),
       blown: createPlanePicture(4, createFlatPattern([3, 3, 3])),
       black: createPlanePicture(4, createFlatPattern([0, 0, 0])),
     };
@@ -129,6 +140,12 @@ describe('the detail layer', () => {
     const { detail, centralView } = results.noisy;
 
     expect(measureDeviation(detail)).toBeLessThan(measureDeviation(centralView) / 2);
+  });
+
+  test('at least halves the colour fringes of a lens that magnifies blue by 0.3 %', () => {
+    const { detail, centralView } = results.aberrated;
+
+    expect(measureMaxChroma(detail)).toBeLessThan(measureMaxChroma(centralView) / 2);
   });
 
   test('keeps a blown picture white', () => {
