@@ -14,7 +14,7 @@ async function openPaywall() {
   await renderApp(services);
   await pressControl('Settings');
   await pressControl('Get Pro');
-  await screen.findByText(BENEFIT);
+  await screen.findByRole('button', { name: 'Close' });
 }
 
 async function doubleTapButton(name) {
