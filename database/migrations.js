@@ -12,6 +12,7 @@ const MIGRATIONS = [
      capturedAt TEXT NOT NULL,
      state TEXT NOT NULL CHECK (state IN ('onCamera', 'onPhone', 'deletedFromCamera')),
      isOnRoll INTEGER NOT NULL,
+     wasOnRoll INTEGER NOT NULL,
      listedSizeBytes INTEGER,
      listedSha1 TEXT,
      sizeBytes INTEGER,
@@ -76,9 +77,6 @@ const MIGRATIONS = [
      key TEXT PRIMARY KEY,
      value TEXT NOT NULL
    ) STRICT;`,
-
-  `ALTER TABLE photos ADD COLUMN wasOnRoll INTEGER NOT NULL DEFAULT 0;
-   UPDATE photos SET wasOnRoll = isOnRoll OR state = 'deletedFromCamera';`,
 ];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
