@@ -48,7 +48,7 @@ function computeModulation(edgeSpread, cyclesPerPitch) {
  *
  * @param picture `{ width, height, getLevel({ column, row, x, y }) }`, where `getLevel` returns the
  *   linear level of a pixel whose sensor position is (x, y).
- * @returns `mtf50` in cycles per lenslet pitch, and `overshoot` on either side as a fraction of the step.
+ * @returns `mtf50` in cycles per pitch, and the larger `overshoot` as a fraction of the step.
  */
 export function measureEdgeResponse(picture, sensor, edge) {
   const edgeSpread = measureEdgeSpread(picture, sensor, edge);

@@ -9,7 +9,7 @@ const GOLDEN_ANGLE_RADIANS = Math.PI * (3 - Math.sqrt(5));
 /** Increments of the R2 low-discrepancy sequence. */
 const PIXEL_SEQUENCE_STEPS = [0.7548777, 0.5698403];
 
-/** Spreads rays evenly over one lenslet (x, y) and one pixel (u, v), in groups of four mirror images. */
+/** Spreads rays evenly over one lenslet (x, y) and one pixel (u, v), in mirrored groups of 4. */
 function createRayOffsets(rayCount, pitchPixels) {
   if (rayCount === 1) return [{ x: 0, y: 0, u: 0, v: 0 }];
   const groupCount = Math.ceil(rayCount / 4);
