@@ -6,8 +6,6 @@ import { FLOWS } from './screenshots/flows';
 const PIXEL_RATIO = 2;
 // Long enough for transitions and image fades to end.
 const SETTLE_MS = 700;
-// One step renders a full-size video on a software rasteriser.
-const STEP_TIMEOUT_MS = 300_000;
 
 /** One directory of screenshots each. All but the first hold only the main states. */
 const VARIANTS = [
@@ -30,7 +28,6 @@ async function captureFlow(session, variant, flow, { outputDirectory, namePatter
   if (states.length === 0) return;
 
   const app = await session.openApp({ ...variant, pixelRatio: PIXEL_RATIO, prepare: flow.prepare });
-  app.page.setDefaultTimeout(STEP_TIMEOUT_MS);
   for (const state of states) {
     try {
       await state.reach(app);

@@ -1,7 +1,7 @@
 import { LAYER_LAMBDAS, renderLayers } from './rayTracer/renderLayers';
 
 /** About three pixels for each lenslet of either model. gen1 sees the central square. */
-export const LAYER_SIZE = { width: 1440, height: 1000 };
+const LAYER_SIZE = { width: 1440, height: 1000 };
 
 const { width: WIDTH, height: HEIGHT } = LAYER_SIZE;
 const PIXEL_COUNT = WIDTH * HEIGHT;

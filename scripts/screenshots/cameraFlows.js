@@ -57,7 +57,7 @@ const CONNECT_STATES = [
   defineState('gallery-connecting', goBack, waitForText('connection.connecting')),
   defineState(
     'connect-syncing',
-    openConnect,
+    pressText('connection.connecting'),
     holdCalls('listRoll'),
     waitForText('connect.syncing'),
   ),

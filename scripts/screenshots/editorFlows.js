@@ -29,6 +29,12 @@ const startImport = (photoName) => [
   pressTile(photoName),
   pressButton('photoDetail.import'),
 ];
+const reopenWithError = (code) => [
+  goBack,
+  failMethod('lightField.openRenderer', code),
+  pressTile('IMG_0005'),
+  waitForError(code),
+];
 const dismissHint = pressButton('editor.hint.dismiss');
 const toggleDepthOverlay = toggleSwitch('editor.depthOverlay');
 const pressExport = pressButton('editor.exportPhoto');
@@ -70,19 +76,8 @@ const EDITOR_STATES = [
   ),
   defineState('editor-depth-overlay', pressButton('common.cancel'), toggleDepthOverlay),
   defineState('editor-zoomed', toggleDepthOverlay, pinchPicture),
-  defineState(
-    'editor-damaged-file',
-    goBack,
-    failMethod('lightField.openRenderer', 'alteredFile'),
-    pressTile('IMG_0005'),
-    waitForError('alteredFile'),
-  ),
-  defineState(
-    'editor-unsupported-gpu',
-    failMethod('lightField.openRenderer', 'unsupportedGpu'),
-    pressButton('common.retry'),
-    waitForError('unsupportedGpu'),
-  ),
+  defineState('editor-damaged-file', reopenWithError('alteredFile')),
+  defineState('editor-unsupported-gpu', reopenWithError('unsupportedGpu')),
 ];
 
 const ANIMATE_STATES = [
@@ -114,7 +109,8 @@ const ANIMATE_STATES = [
     selectOption('animate.orientation.vertical'),
   ),
   defineState('animate-rendering', pressRender, waitForProgress(25)),
-  defineState('animate-rendered-video', waitForResult),
+  // On a software rasteriser the whole render can exceed the timeout of a single step.
+  defineState('animate-rendered-video', [45, 65, 85].map(waitForProgress), waitForResult),
   defineState(
     'animate-failed',
     pressButton('animate.edit'),

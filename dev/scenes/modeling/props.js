@@ -3,7 +3,7 @@ import { createModels, createPart, transformModel } from './parts';
 import { createBox, createLeaf, createSphere, createTube } from './shapes';
 
 /** As bright as the sensor records without losing their hue. */
-export const WARM_LAMP = [4.3, 1.8, 0.4];
+const WARM_LAMP = [4.3, 1.8, 0.4];
 export const STREET_LAMPS = [
   WARM_LAMP,
   [3.4, 2.5, 1.2],
