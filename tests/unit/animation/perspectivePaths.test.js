@@ -51,6 +51,12 @@ test('circle makes one turn in equal steps, the seam included', () => {
   expect(steps).toEqual(steps.map(() => expect.closeTo(expectedStep, 6)));
 });
 
+test('circle starts on a diagonal, so that its seam is neither horizontal nor vertical', () => {
+  const { x, y } = PERSPECTIVE_PATHS.circle.getViewpoint(0);
+
+  expect(Math.abs(x)).toBeCloseTo(Math.abs(y));
+});
+
 test('sway goes from left to right and back without vertical movement', () => {
   const viewpoints = [0, 0.25, 0.5, 0.75].map(PERSPECTIVE_PATHS.sway.getViewpoint);
 
