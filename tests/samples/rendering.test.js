@@ -15,6 +15,7 @@ const runScenario = setUpScenarios(require.resolve('../support/rendering/scenari
 
 const PATCH_RADIUS = 0.025;
 const LAMBDA_TOLERANCE = 1.5;
+const APERTURES = [0, 0.25, 0.5, 0.75, 1];
 
 /** `objects` are listed from near to far. `plainArea` has no texture, so its gradient is noise. */
 const SAMPLES = [
@@ -75,7 +76,8 @@ describe.each(SAMPLES)('$fileName', ({ fileName, model, view, objects, plainArea
           (change) => ({ focus: 0.5, ...change, view: wideDragView }),
         ),
         plainArea: [0, 1].map((aperture) => ({ tap: plainArea, aperture, view })),
-        apertures: [0, 0.25, 0.5, 0.75, 1].map((aperture) => ({ aperture, view: smallView })),
+        apertures: APERTURES.map((aperture) => ({ aperture, view: smallView })),
+        aperturesAtFocus0: APERTURES.map((aperture) => ({ aperture, focus: 0, view: smallView })),
         real: CIRCLE.map((viewpoint) => ({ viewpoint, strength: 'real', view: smallView })),
         boosted: CIRCLE.map((viewpoint) => ({ viewpoint, strength: 'boosted', view: smallView })),
       },
@@ -126,6 +128,7 @@ describe.each(SAMPLES)('$fileName', ({ fileName, model, view, objects, plainArea
 
   test.each([
     ['the aperture range', 2, 'apertures'],
+    ['the aperture range at focus 0', 2, 'aperturesAtFocus0'],
     ['a Real circle', 1, 'real'],
     ['a Boosted circle', 1, 'boosted'],
   ])('mean brightness over %s varies by under %d percent', (_, percent, name) => {

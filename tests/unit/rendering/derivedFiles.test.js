@@ -38,7 +38,7 @@ test('rebuilds nothing when every file is intact', async () => {
   expect(await listRebuiltFiles(() => {})).toEqual([]);
 });
 
-describe.each(['depth', 'detail', 'views'])('rebuilds only the %s', (name) => {
+describe.each(['depth', 'detail', 'compensation', 'views'])('rebuilds only the %s', (name) => {
   const manifestName = `${name}.json`;
   const partName = `${name}.0.bin`;
 

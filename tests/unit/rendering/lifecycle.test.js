@@ -164,13 +164,13 @@ describe('previews', () => {
     await expect(runToCompletion(renderer.refine())).rejects.toMatchObject({ code: 'outOfMemory' });
   });
 
-  test('are drawn again when refine has improved the picture', async () => {
+  test('are drawn again with the detail layer, and with the blur compensation', async () => {
     const { renderer, gl } = await openOnPhone();
     await runToCompletion(renderer.requestPreview(EDIT, VIEW));
 
     await runToCompletion(renderer.refine());
 
-    expect(gl.state.screenViewports).toHaveLength(2);
+    expect(gl.state.screenViewports).toHaveLength(3);
   });
 });
 
