@@ -18,6 +18,8 @@ const COMMON_FLAGS = [
   '--enable-unsafe-swiftshader',
   // A software rasteriser on a busy machine can exceed the watchdog's timeout.
   '--disable-gpu-watchdog',
+  // Compositing pages through a software GL driver costs several times more than Chromium's own path.
+  '--disable-gpu-compositing',
   // The first two features cost a CPU second after launch. The flag replaces Playwright's own list,
   // so it repeats the features that use the network.
   '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,MediaRouter,DialMediaRouteProvider,OptimizationHints,Translate',
