@@ -53,12 +53,16 @@ export const fontFamilyByWeight = {
 export const typography = {
   display: { fontSize: 30, lineHeight: 36, weight: 700, letterSpacing: -0.6, maxScale: 1.3 },
   title: { fontSize: 24, lineHeight: 30, weight: 700, letterSpacing: -0.4, maxScale: 1.5 },
+  dialogTitle: { fontSize: 20, lineHeight: 26, weight: 700, letterSpacing: -0.3, maxScale: 1.7 },
   headline: { fontSize: 17, lineHeight: 22, weight: 600, letterSpacing: -0.1, maxScale: 1.8 },
   body: { fontSize: 16, lineHeight: 22, weight: 400, letterSpacing: 0, maxScale: 2 },
   footnote: { fontSize: 14, lineHeight: 20, weight: 400, letterSpacing: 0, maxScale: 2 },
   caption: { fontSize: 13, lineHeight: 18, weight: 500, letterSpacing: 0, maxScale: 2 },
   badge: { fontSize: 11, lineHeight: 13, weight: 500, letterSpacing: 0, maxScale: 1.3 },
 };
+
+/** The limit of the system font scale for icons, and for controls that do not scroll. */
+export const MAX_CONTROL_FONT_SCALE = 1.5;
 
 export const navigationTheme = {
   ...DarkTheme,

@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { colors, radii, sizes, spacing } from '../theme';
+import { colors, MAX_CONTROL_FONT_SCALE, radii, sizes, spacing } from '../theme';
 import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
@@ -35,12 +35,12 @@ export default function Button({
       {...touchableProps}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[contentColor]} />}
-      {!isBusy && icon && <Icon name={icon} size={20} color={contentColor} />}
+      {!isBusy && icon && <Icon name={icon} size={20} color={contentColor} isInline />}
       <Text
         weight={600}
         color={contentColor}
         isCentered
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         style={styles.label}
       >
         {label}
@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
     borderRadius: radii.button,
   },

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../theme';
 
-/** Puts two buttons side by side, and stacks them when their labels do not fit. */
+/** Puts two equally wide buttons side by side, and stacks them when a label does not fit. */
 export default function ButtonRow({ children }) {
   return (
     <View style={styles.row}>
@@ -13,7 +13,12 @@ export default function ButtonRow({ children }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.sm },
-  // The minimum makes short labels equally wide and keeps a row to two buttons.
-  cell: { flexGrow: 1, minWidth: '42%', maxWidth: '100%' },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.sm,
+    marginHorizontal: -spacing.md / 2,
+  },
+  // Two exact halves could exceed the row by a rounding error, and wrap.
+  cell: { flexGrow: 1, minWidth: '49.9%', maxWidth: '100%', paddingHorizontal: spacing.md / 2 },
 });

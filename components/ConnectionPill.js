@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useCameraSession } from '../contexts/CameraSessionContext';
 import { useLanguage } from '../contexts/LanguageContext';
-import { colors, radii, spacing } from '../theme';
+import { colors, MAX_CONTROL_FONT_SCALE, radii, spacing } from '../theme';
 import Icon from './Icon';
 import Pill from './Pill';
 import Text from './Text';
@@ -33,7 +33,7 @@ export default function ConnectionPill({ showsModel = false, style }) {
   return (
     <Pill accessible style={style}>
       <View style={[styles.dot, { backgroundColor: STATE_COLORS[state] }]} />
-      <Text variant="caption" maxFontSizeMultiplier={1.5} style={styles.label}>
+      <Text variant="caption" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE} style={styles.label}>
         {t(isConnected && showsModel ? `cameraModels.${model}` : `connection.${state}`)}
       </Text>
       {battery && (
@@ -42,7 +42,7 @@ export default function ConnectionPill({ showsModel = false, style }) {
           <Text
             variant="caption"
             color={battery.color}
-            maxFontSizeMultiplier={1.5}
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
             aria-label={t('connection.battery', { percent: format.percent(batteryLevel / 100) })}
             isTabular
           >

@@ -22,7 +22,7 @@ export default function Dialog({ title, message, actions, onDismiss, children })
       >
         <View role="dialog" aria-label={title} style={styles.dialog}>
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-            <Text role="heading" variant="headline" weight={700}>
+            <Text role="heading" variant="dialogTitle">
               {title}
             </Text>
             {children}
@@ -36,7 +36,7 @@ export default function Dialog({ title, message, actions, onDismiss, children })
 }
 
 const styles = StyleSheet.create({
-  container: { width: '88%', maxWidth: 420, maxHeight: '85%', alignSelf: 'center' },
+  container: { width: '92%', maxWidth: 420, maxHeight: '85%', alignSelf: 'center' },
   dialog: {
     flexShrink: 1,
     gap: spacing.xl,

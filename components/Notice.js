@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useScreenTraits } from '../hooks/useScreenTraits';
 import { colors, radii, spacing } from '../theme';
 import Icon from './Icon';
 import Text from './Text';
@@ -13,10 +14,11 @@ const TONES = {
 /** An inline message that screen readers announce when it appears. */
 export default function Notice({ tone = 'info', title, message }) {
   const { icon, iconColor, backgroundColor } = TONES[tone];
+  const { hasLargeText } = useScreenTraits();
   useAnnouncement([title, message].filter(Boolean).join('\n'));
   return (
     <View accessible role="alert" style={[styles.notice, { backgroundColor }]}>
-      <Icon name={icon} color={iconColor} />
+      {!hasLargeText && <Icon name={icon} color={iconColor} />}
       <View style={styles.texts}>
         {title && <Text weight={600}>{title}</Text>}
         {message && (

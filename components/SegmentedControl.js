@@ -1,13 +1,23 @@
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, sizes, spacing } from '../theme';
+import { colors, MAX_CONTROL_FONT_SCALE, radii, sizes, spacing } from '../theme';
 import Text from './Text';
 import Touchable from './Touchable';
 
 const INSET = 3;
 
-/** `options` is `[{ value, label }]`; `label` names the group for screen readers. */
-export default function SegmentedControl({ label, options, value, isDisabled, onChange }) {
+/**
+ * `options` is `[{ value, label }]`; `label` names the group for screen readers. `isProportional`
+ * sizes each segment by its label, so that a long word fits a narrow control.
+ */
+export default function SegmentedControl({
+  label,
+  options,
+  value,
+  isProportional,
+  isDisabled,
+  onChange,
+}) {
   return (
     <View role="radiogroup" aria-label={label} style={styles.control}>
       {options.map((option) => {
@@ -19,15 +29,15 @@ export default function SegmentedControl({ label, options, value, isDisabled, on
             aria-label={option.label}
             aria-checked={isSelected}
             isDisabled={isDisabled}
-            style={styles.target}
+            style={[styles.target, isProportional ? styles.proportional : styles.equal]}
             onPress={() => onChange(option.value)}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
               <Text
                 variant="footnote"
-                weight={isSelected ? 600 : 500}
+                weight={600}
                 color={isSelected ? 'text' : 'secondaryText'}
-                maxFontSizeMultiplier={1.5}
+                maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
                 isCentered
               >
                 {option.label}
@@ -42,7 +52,9 @@ export default function SegmentedControl({ label, options, value, isDisabled, on
 
 const styles = StyleSheet.create({
   control: { flexDirection: 'row', borderRadius: radii.control, backgroundColor: colors.surface },
-  target: { flex: 1, minHeight: sizes.touchTarget, padding: INSET },
+  equal: { flex: 1 },
+  proportional: { flexGrow: 1, flexShrink: 1 },
+  target: { minHeight: sizes.touchTarget, padding: INSET },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

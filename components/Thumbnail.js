@@ -10,7 +10,14 @@ import Icon from './Icon';
 const FADE_MS = 150;
 
 /** A photo's stored thumbnail over a placeholder. `style` gives the size. */
-export default function Thumbnail({ photo, hasFailed = false, style, children }) {
+export default function Thumbnail({
+  photo,
+  hasFailed = false,
+  style,
+  onLoad,
+  children,
+  ...viewProps
+}) {
   const services = useServices();
   const [failedPath, setFailedPath] = useState();
   const showsFailure = hasFailed || failedPath === photo.thumbPath;
@@ -22,7 +29,7 @@ export default function Thumbnail({ photo, hasFailed = false, style, children })
   }
 
   return (
-    <View style={[styles.frame, style]}>
+    <View style={[styles.frame, style]} {...viewProps}>
       <Icon
         name={showsFailure ? 'eye-off-outline' : 'aperture-outline'}
         size={28}
@@ -35,6 +42,7 @@ export default function Thumbnail({ photo, hasFailed = false, style, children })
           cachePolicy="memory"
           transition={FADE_MS}
           style={StyleSheet.absoluteFill}
+          onLoad={onLoad}
           onError={handleError}
         />
       )}

@@ -7,7 +7,8 @@ import HeaderButton from './HeaderButton';
 import Icon from './Icon';
 import Text from './Text';
 
-const HEADER_CLEARANCE = 68;
+/** Clears the tallest header, Gallery's, whose counter changes as an import's toast appears. */
+const HEADER_CLEARANCE = 100;
 
 function renderToast({ type, isVisible, text1: title, text2: message, props: { action }, hide }) {
   // The library keeps a hidden toast mounted, where a screen reader would find it.

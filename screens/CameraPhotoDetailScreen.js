@@ -1,22 +1,19 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useLayoutEffect } from 'react';
-import { StyleSheet } from 'react-native';
 
 import Button from '../components/Button';
 import EmptyState from '../components/EmptyState';
+import CameraPreview from '../components/photoDetail/CameraPreview';
 import ImportActions from '../components/photoDetail/ImportActions';
 import PhotoDetails from '../components/PhotoDetails';
 import ScreenFooter from '../components/ScreenFooter';
 import ScreenLayout from '../components/ScreenLayout';
-import StateBadge from '../components/StateBadge';
-import Thumbnail from '../components/Thumbnail';
 import { useCameraSession } from '../contexts/CameraSessionContext';
 import { useImportJob, useImports } from '../contexts/ImportsContext';
 import { useLanguage } from '../contexts/LanguageContext';
 import { usePhoto } from '../contexts/PhotosContext';
 import { useCameraFileSize } from '../hooks/useCameraFileSize';
 import { hasJobSucceeded } from '../models/importJob';
-import { radii, spacing } from '../theme';
 
 export default function CameraPhotoDetailScreen({ navigation, route }) {
   const { t } = useLanguage();
@@ -58,14 +55,8 @@ export default function CameraPhotoDetailScreen({ navigation, route }) {
 
   return (
     <ScreenLayout footer={<ImportActions photo={photo} isCameraConnected={isCameraConnected} />}>
-      <Thumbnail photo={photo} style={styles.thumbnail}>
-        <StateBadge state={photo.state} inset={spacing.md} />
-      </Thumbnail>
+      <CameraPreview photo={photo} />
       <PhotoDetails photo={photo} sizeBytes={sizeBytes} />
     </ScreenLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  thumbnail: { flexGrow: 1, minHeight: 120, maxHeight: 358, borderRadius: radii.card },
-});

@@ -11,7 +11,7 @@ import { useCameraSession } from '../contexts/CameraSessionContext';
 import { useLanguage } from '../contexts/LanguageContext';
 import { useServices } from '../contexts/ServicesContext';
 import { useAnnouncement } from '../hooks/useAnnouncement';
-import { useIsShortScreen } from '../hooks/useIsShortScreen';
+import { useScreenTraits } from '../hooks/useScreenTraits';
 
 function getProgressLabel(t, { state, isSyncing }) {
   if (state === 'connecting') return t('connect.connecting');
@@ -22,7 +22,7 @@ export default function ConnectScreen({ navigation }) {
   const { t } = useLanguage();
   const { systemSettings } = useServices();
   const session = useCameraSession();
-  const isShortScreen = useIsShortScreen();
+  const { hasNoticeSpace } = useScreenTraits();
   const progressLabel = getProgressLabel(t, session);
   useAnnouncement(progressLabel);
 
@@ -56,7 +56,9 @@ export default function ConnectScreen({ navigation }) {
 
   return (
     <ScreenLayout footer={footer}>
-      {(isShortScreen && notice) || <LinkIllustration isBusy={isBusy} isConnected={isConnected} />}
+      {(!hasNoticeSpace && notice) || (
+        <LinkIllustration isBusy={isBusy} isConnected={isConnected} />
+      )}
       <Text variant="title" role="heading">
         {t(isConnected ? 'connect.connectedHeading' : 'connect.heading')}
       </Text>
@@ -65,7 +67,7 @@ export default function ConnectScreen({ navigation }) {
       ) : (
         <ConnectSteps />
       )}
-      {!isShortScreen && <View style={styles.bottom}>{notice}</View>}
+      {hasNoticeSpace && <View style={styles.bottom}>{notice}</View>}
     </ScreenLayout>
   );
 }

@@ -27,7 +27,7 @@ export default function LanguageScreen() {
               aria-checked={code === language}
               accessibilityLanguage={code === SYSTEM_LANGUAGE ? undefined : code}
               title={nativeName}
-              accessory={code === language && <Icon name="checkmark" color="accent" />}
+              accessory={code === language && <Icon name="checkmark" color="accent" isInline />}
               onPress={() => handleSelect(code)}
             />
           ))}

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useLayoutEffect } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import Button from '../components/Button';
 import HeaderButton from '../components/HeaderButton';
@@ -14,19 +14,12 @@ import ScreenLayout from '../components/ScreenLayout';
 import { useEntitlement } from '../contexts/EntitlementContext';
 import { useLanguage } from '../contexts/LanguageContext';
 import { usePrice } from '../hooks/usePrice';
+import { useScreenTraits } from '../hooks/useScreenTraits';
 import { describeOutcome, useStoreActions } from '../hooks/useStoreActions';
 import { spacing } from '../theme';
 import { showToast } from '../utils/toast';
 
-const TALL_WINDOW_HEIGHT = 780;
-/** Above this font scale a fixed footer would cover the screen, so the offer scrolls instead. */
-const MAXIMUM_FOOTER_FONT_SCALE = 1.3;
-
-/** Drops or shrinks what would not fit above the offer. */
-function getContentLayout(isCompact, hasNotice) {
-  if (hasNotice) return { markSize: 56, showsBenefits: !isCompact };
-  return { markSize: isCompact ? 0 : 120, showsBenefits: true };
-}
+const MARK_SIZES = { regular: 120, withNotice: 56 };
 
 function getNotice(t, { result, runningAction, priceStatus, plan }) {
   if (result || runningAction) return result;
@@ -39,7 +32,7 @@ export default function PaywallScreen({ navigation, route }) {
   const { plan, isPro, refreshEntitlement } = useEntitlement();
   const { displayPrice, priceStatus, reloadPrice } = usePrice();
   const { runAction, runningAction, result } = useStoreActions();
-  const { height, fontScale } = useWindowDimensions();
+  const { isCompact, hasLargeText } = useScreenTraits();
   const isFocused = useIsFocused();
 
   useEffect(refreshEntitlement, [refreshEntitlement]);
@@ -66,9 +59,8 @@ export default function PaywallScreen({ navigation, route }) {
   const notice = isPro ? null : getNotice(t, { result, runningAction, priceStatus, plan });
   const isLoadingPrice = priceStatus === 'loading';
   const isPurchasing = runningAction === 'purchase';
-  const hasFooter = fontScale <= MAXIMUM_FOOTER_FONT_SCALE;
-  const isCompact = height < TALL_WINDOW_HEIGHT || !hasFooter;
-  const { markSize, showsBenefits } = getContentLayout(isCompact, notice !== null);
+  const markSize = MARK_SIZES[notice ? 'withNotice' : 'regular'];
+  const showsMark = !hasLargeText && (!isCompact || notice !== null);
 
   const offer = (
     <View style={styles.offer}>
@@ -88,11 +80,12 @@ export default function PaywallScreen({ navigation, route }) {
     </View>
   );
 
+  // With large text a fixed footer would cover the screen, so the offer scrolls, and comes first.
   return (
-    <ScreenLayout footer={hasFooter && offer} contentStyle={styles.content}>
-      <PaywallHeading reason={route.params.reason} markSize={markSize} />
-      {showsBenefits && <BenefitList />}
-      {!hasFooter && offer}
+    <ScreenLayout footer={!hasLargeText && offer} contentStyle={styles.content}>
+      <PaywallHeading reason={route.params.reason} markSize={showsMark ? markSize : 0} />
+      {hasLargeText && offer}
+      {!(notice && isCompact) && <BenefitList isCompact={isCompact} />}
     </ScreenLayout>
   );
 }

@@ -12,8 +12,8 @@ import Text from '../components/Text';
 import { useCameraSession } from '../contexts/CameraSessionContext';
 import { useLanguage } from '../contexts/LanguageContext';
 import { useAnnouncement } from '../hooks/useAnnouncement';
-import { useIsShortScreen } from '../hooks/useIsShortScreen';
 import { useOpenPhoto } from '../hooks/useOpenPhoto';
+import { useScreenTraits } from '../hooks/useScreenTraits';
 import { sizes, spacing } from '../theme';
 import { playLightHaptic } from '../utils/haptics';
 import { translateError } from '../utils/translateError';
@@ -34,7 +34,7 @@ export default function RemoteShutterScreen({ navigation }) {
   const { t } = useLanguage();
   const { state, serial, lastError, isSyncing, connect, takePhoto } = useCameraSession();
   const openPhoto = useOpenPhoto();
-  const isShortScreen = useIsShortScreen();
+  const { hasNoticeSpace } = useScreenTraits();
   const [shot, setShot] = useState({ status: 'ready' });
   const [takenFileIds, setTakenFileIds] = useState([]);
   const isConnected = state === 'connected';
@@ -77,7 +77,7 @@ export default function RemoteShutterScreen({ navigation }) {
   const footer = (
     <>
       <ShutterButton
-        size={SHUTTER_SIZES[isShortScreen ? 'short' : 'tall']}
+        size={SHUTTER_SIZES[hasNoticeSpace ? 'tall' : 'short']}
         isWaiting={isWaiting}
         isDisabled={!isConnected}
         onPress={handleShutterPress}
@@ -89,7 +89,7 @@ export default function RemoteShutterScreen({ navigation }) {
   return (
     <ScreenLayout footer={footer}>
       <ConnectionPill showsModel style={styles.pill} />
-      {!(hasNotice && isShortScreen) && (
+      {(!hasNotice || hasNoticeSpace) && (
         <RecentPhotos
           key={takenFileIds.length} // Resets the selection to each new photo.
           serial={serial}

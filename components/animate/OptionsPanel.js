@@ -1,5 +1,5 @@
 import { memo, useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useLanguage } from '../../contexts/LanguageContext';
 import {
@@ -7,7 +7,8 @@ import {
   hasPerspectiveMove,
   PERSPECTIVE_PATHS,
 } from '../../modules/light-field/animation';
-import { sizes, spacing } from '../../theme';
+import { useScreenTraits } from '../../hooks/useScreenTraits';
+import { MAX_CONTROL_FONT_SCALE, sizes, spacing } from '../../theme';
 import SegmentedControl from '../SegmentedControl';
 import Text from '../Text';
 import ChoiceTiles from './ChoiceTiles';
@@ -28,10 +29,8 @@ const TILES_BY_OPTION = {
   },
 };
 
-// In a shorter window, gaps shrink and the tiles lose their heading, so all three rows show.
-const COMPACT_HEIGHT_POINTS = 740;
-
-function OptionRow({ name, isCompact, ...controlProps }) {
+/** `isInline` puts the label beside a segmented control, and omits that of the tiles. */
+function OptionRow({ name, isInline, ...controlProps }) {
   const { t } = useLanguage();
   const label = t(`animate.options.${name}`);
   const tiles = TILES_BY_OPTION[name];
@@ -41,15 +40,23 @@ function OptionRow({ name, isCompact, ...controlProps }) {
     label: translateChoice(t, name, value),
     icon: tiles?.[value].icon,
   }));
-  const control = <Control label={label} options={choices} {...controlProps} />;
-  if (isCompact && tiles) return control;
+  const control = (
+    <Control label={label} options={choices} isProportional={isInline} {...controlProps} />
+  );
+  if (isInline && tiles) return control;
 
   return (
-    <View style={[styles.row, isCompact && styles.compactRow]}>
-      <Text variant="caption" color="secondaryText" maxFontSizeMultiplier={1.5} numberOfLines={1}>
+    <View style={[styles.row, isInline && styles.inlineRow]}>
+      <Text
+        variant="caption"
+        color="secondaryText"
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        numberOfLines={1}
+        style={isInline && styles.inlineLabel}
+      >
         {label}
       </Text>
-      {control}
+      <View style={isInline && styles.inlineControl}>{control}</View>
     </View>
   );
 }
@@ -57,7 +64,7 @@ function OptionRow({ name, isCompact, ...controlProps }) {
 function OptionsPanel({ options, isDisabled, onChange }) {
   const { t } = useLanguage();
   const [tabName, setTabName] = useState('motion');
-  const isCompact = useWindowDimensions().height < COMPACT_HEIGHT_POINTS;
+  const { hasInlineLabels } = useScreenTraits();
   const tabs = Object.keys(OPTIONS_BY_TAB).map((name) => ({
     name,
     label: t(`animate.tabs.${name}`),
@@ -70,13 +77,13 @@ function OptionsPanel({ options, isDisabled, onChange }) {
         alwaysBounceVertical={false}
         persistentScrollbar
         style={styles.scrollView}
-        contentContainerStyle={[styles.rows, isCompact && styles.compactRows]}
+        contentContainerStyle={[styles.rows, hasInlineLabels && styles.inlineRows]}
       >
         {OPTIONS_BY_TAB[tabName].map((name) => (
           <OptionRow
             key={name}
             name={name}
-            isCompact={isCompact}
+            isInline={hasInlineLabels}
             value={options[name]}
             isDisabled={isDisabled || (name === 'strength' && !hasPerspectiveMove(options))}
             onChange={(value) => onChange(name, value)}
@@ -101,6 +108,8 @@ const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, marginHorizontal: -spacing.screen },
   rows: { gap: spacing.md, paddingTop: spacing.md, paddingHorizontal: spacing.screen },
   row: { gap: 6 },
-  compactRows: { gap: 6, paddingTop: spacing.sm },
-  compactRow: { gap: 2 },
+  inlineRows: { gap: 6, paddingTop: spacing.sm },
+  inlineRow: { flexDirection: 'row', alignItems: 'center' },
+  inlineLabel: { width: 86 },
+  inlineControl: { flex: 1 },
 });

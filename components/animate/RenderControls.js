@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useLanguage } from '../../contexts/LanguageContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { canRenderAnimation } from '../../modules/light-field/animation';
+import { MAX_CONTROL_FONT_SCALE } from '../../theme';
 import Button from '../Button';
 import ErrorNotice from '../ErrorNotice';
 import Text from '../Text';
@@ -25,7 +26,7 @@ function StatusLine({ options, motionProblem }) {
       <Text
         variant={notice ? 'caption' : 'footnote'}
         color={notice ? 'accent' : 'secondaryText'}
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         isCentered
       >
         {notice ?? summary}

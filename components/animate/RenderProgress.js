@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useLanguage } from '../../contexts/LanguageContext';
+import { MAX_CONTROL_FONT_SCALE } from '../../theme';
 import Button from '../Button';
 import CancelButton from '../CancelButton';
 import Dialog from '../Dialog';
@@ -46,10 +47,15 @@ export default function RenderProgress({ fraction, onCancel }) {
     <>
       <View style={styles.status}>
         <View aria-hidden style={styles.labels}>
-          <Text variant="caption" maxFontSizeMultiplier={1.5}>
+          <Text variant="caption" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
             {t('animate.rendering')}
           </Text>
-          <Text variant="caption" color="secondaryText" maxFontSizeMultiplier={1.5} isTabular>
+          <Text
+            variant="caption"
+            color="secondaryText"
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+            isTabular
+          >
             {format.percent(fraction)}
           </Text>
         </View>

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { colors, sizes } from '../../theme';
+import { colors, MAX_CONTROL_FONT_SCALE, sizes } from '../../theme';
 import Text from '../Text';
 import Touchable from '../Touchable';
 
@@ -17,7 +17,7 @@ function Tab({ label, isSelected, onPress }) {
         variant="footnote"
         weight={600}
         color={isSelected ? 'text' : 'secondaryText'}
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
       >
         {label}
       </Text>

@@ -16,7 +16,7 @@ function formatAdjustment(format, value) {
 }
 
 /** `name` is 'brightness', 'contrast' or 'saturation'. */
-export default function AdjustmentSlider({ store, name, isDisabled }) {
+export default function AdjustmentSlider({ store, name, ...sliderProps }) {
   const { format } = useLanguage();
   const value = useStoreValue(store, (state) => getCurrentEdit(state)[name]);
 
@@ -33,9 +33,9 @@ export default function AdjustmentSlider({ store, name, isDisabled }) {
       valueText={formatAdjustment(format, value)}
       range={EDIT_RANGES[name]}
       origin={0}
-      isDisabled={isDisabled}
       onChange={handleChange}
       onReset={() => handleChange(0)}
+      {...sliderProps}
     />
   );
 }

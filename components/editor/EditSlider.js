@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { useLanguage } from '../../contexts/LanguageContext';
-import { opacities, spacing } from '../../theme';
+import { MAX_CONTROL_FONT_SCALE, opacities, sizes, spacing } from '../../theme';
 import { clamp } from '../../utils/clamp';
 import Text from '../Text';
 import SliderTrack from './SliderTrack';
@@ -12,6 +12,7 @@ const SCREEN_READER_STEP = 0.05;
 /**
  * A labelled slider over `range`, filled from the value `origin` if one is given. A double tap on
  * the label resets it. `children` are drawn above the track, in `headroom` points of extra space.
+ * `isInline` puts the label, the track and the value on one line.
  */
 export default function EditSlider({
   name,
@@ -21,6 +22,7 @@ export default function EditSlider({
   range: { min, max },
   origin,
   headroom = 0,
+  isInline = false,
   isDisabled,
   onChange,
   onReset,
@@ -49,6 +51,17 @@ export default function EditSlider({
     .withTestId(`${name}-label`)
     .onStart(onReset);
 
+  const valueLabel = (
+    <Text
+      variant="footnote"
+      color="secondaryText"
+      maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+      isTabular
+    >
+      {valueText}
+    </Text>
+  );
+
   return (
     <View
       accessible
@@ -64,17 +77,15 @@ export default function EditSlider({
         { name: 'decrement' },
         { name: 'reset', label: t('editor.reset') },
       ]}
-      style={isDisabled && styles.disabled}
+      style={[isInline && styles.inline, isDisabled && styles.disabled]}
       onAccessibilityAction={handleAccessibilityAction}
     >
       <GestureDetector gesture={doubleTap}>
-        <View style={[styles.labels, { paddingBottom: headroom }]}>
-          <Text variant="footnote" weight={500}>
+        <View style={isInline ? styles.inlineLabel : [styles.labels, { paddingBottom: headroom }]}>
+          <Text variant="footnote" weight={500} maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
             {label}
           </Text>
-          <Text variant="footnote" color="secondaryText" isTabular>
-            {valueText}
-          </Text>
+          {!isInline && valueLabel}
         </View>
       </GestureDetector>
       <SliderTrack
@@ -82,10 +93,12 @@ export default function EditSlider({
         fraction={fraction}
         originFraction={origin === undefined ? undefined : toFraction(origin)}
         isDisabled={isDisabled}
+        style={isInline && styles.inlineTrack}
         onChange={handleChange}
       >
         {children}
       </SliderTrack>
+      {isInline && <View style={styles.inlineValue}>{valueLabel}</View>}
     </View>
   );
 }
@@ -99,4 +112,8 @@ const styles = StyleSheet.create({
     marginBottom: -spacing.sm,
     zIndex: 1,
   },
+  inline: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  inlineLabel: { width: 108, height: sizes.touchTarget, justifyContent: 'center' },
+  inlineTrack: { flex: 1 },
+  inlineValue: { width: 40, alignItems: 'flex-end' },
 });

@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { useLanguage } from '../../contexts/LanguageContext';
 import { useFirstUseHint } from '../../hooks/useFirstUseHint';
-import { colors, radii, sizes, spacing } from '../../theme';
+import { useScreenTraits } from '../../hooks/useScreenTraits';
+import { colors, MAX_CONTROL_FONT_SCALE, radii, sizes, spacing } from '../../theme';
 import Icon from '../Icon';
 import IconButton from '../IconButton';
 import Text from '../Text';
@@ -19,6 +20,7 @@ const GESTURES = [
 export default function GestureHint({ store, isEnabled }) {
   const { t } = useLanguage();
   const [isVisible, dismissHint] = useFirstUseHint(isEnabled);
+  const { hasLargeText } = useScreenTraits();
 
   useEffect(() => {
     if (!isVisible) return undefined;
@@ -31,21 +33,21 @@ export default function GestureHint({ store, isEnabled }) {
   if (!isVisible || !isEnabled) return null;
   return (
     <View style={styles.hint}>
-      {GESTURES.map(({ name, icon }) => (
-        <View key={name} style={styles.gesture}>
-          <Icon name={icon} size={20} color="accent" />
-          <Text variant="badge" isCentered>
-            {t(`editor.hint.${name}`)}
-          </Text>
-        </View>
-      ))}
-      <IconButton
-        icon="close"
-        size={20}
-        label={t('editor.hint.dismiss')}
-        style={styles.close}
-        onPress={dismissHint}
-      />
+      <View style={styles.gestures}>
+        {GESTURES.map(({ name, icon }) => (
+          <View key={name} style={[styles.gesture, { width: hasLargeText ? '100%' : '49%' }]}>
+            <Icon name={icon} size={18} color="accent" isInline />
+            <Text
+              variant="caption"
+              maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+              style={styles.label}
+            >
+              {t(`editor.hint.${name}`)}
+            </Text>
+          </View>
+        ))}
+      </View>
+      <IconButton icon="close" size={20} label={t('editor.hint.dismiss')} onPress={dismissHint} />
     </View>
   );
 }
@@ -58,20 +60,23 @@ const styles = StyleSheet.create({
     maxWidth: sizes.maxContentWidth,
     alignSelf: 'center',
     flexDirection: 'row',
-    paddingVertical: spacing.md,
-    paddingStart: spacing.xs,
+    alignItems: 'center',
     borderRadius: radii.card,
     backgroundColor: colors.raisedSurface,
     boxShadow: `0 4px 16px ${colors.scrim}`,
     pointerEvents: 'box-none',
   },
-  gesture: {
-    flexGrow: 1,
-    flexShrink: 1,
-    alignItems: 'center',
-    gap: spacing.xs,
-    paddingHorizontal: spacing.xs,
+  gestures: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: spacing.xs,
+    marginEnd: -spacing.md,
+    paddingVertical: spacing.sm,
+    paddingStart: spacing.md,
     pointerEvents: 'none',
   },
-  close: { alignSelf: 'center', marginStart: -spacing.md },
+  gesture: { minHeight: 24, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  label: { flexShrink: 1 },
 });

@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useLanguage } from '../../contexts/LanguageContext';
 import { useStoreValue } from '../../hooks/useStoreValue';
 import { FULL_CROP, getZoom } from '../../models/viewport';
-import { colors, radii, sizes, spacing } from '../../theme';
+import { colors, MAX_CONTROL_FONT_SCALE, radii, sizes, spacing } from '../../theme';
 import Icon from '../Icon';
 import Pill from '../Pill';
 import Text from '../Text';
@@ -36,7 +36,7 @@ export default function PictureOverlays({ store, isReady }) {
           onPress={() => store.setState({ crop: FULL_CROP })}
         >
           <View style={[styles.chip, styles.zoomChip]}>
-            <Text variant="caption" maxFontSizeMultiplier={1.5} isTabular>
+            <Text variant="caption" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE} isTabular>
               {t('editor.zoom', { zoom })}
             </Text>
           </View>

@@ -36,6 +36,7 @@ export default function SliderTrack({
   fraction,
   originFraction,
   isDisabled,
+  style,
   onChange,
   children,
 }) {
@@ -43,7 +44,7 @@ export default function SliderTrack({
   const isInverted = useIsMirroredByUiKit() !== isRtl;
   const orientFraction = (value) => (isInverted ? 1 - value : value);
   return (
-    <DirectionView aria-hidden direction="ltr" style={styles.container}>
+    <DirectionView aria-hidden direction="ltr" style={[styles.container, style]}>
       <View style={[styles.trackArea, isRtl && styles.mirrored]}>
         {children}
         <View style={styles.track}>

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useLanguage } from '../../contexts/LanguageContext';
-import { sizes, spacing } from '../../theme';
+import { MAX_CONTROL_FONT_SCALE, sizes, spacing } from '../../theme';
 import HeaderButton from '../HeaderButton';
 import Text from '../Text';
 
@@ -14,7 +14,7 @@ export default function DayHeader({ photos, selectedIds, onTogglePhotos }) {
         role="heading"
         weight={600}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         style={styles.title}
       >
         {format.day(photos[0].capturedAt)}

@@ -13,7 +13,7 @@ import Text from '../Text';
 function SummaryRow({ icon, iconColor, title, children }) {
   return (
     <View accessible style={styles.row}>
-      <Icon name={icon} color={iconColor} />
+      <Icon name={icon} color={iconColor} isInline />
       <View style={styles.texts}>
         <Text weight={500}>{title}</Text>
         {children}
@@ -83,6 +83,6 @@ export default function ImportSummaryDialog({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md, paddingTop: spacing.sm },
+  row: { flexDirection: 'row', gap: spacing.sm, paddingTop: spacing.sm },
   texts: { flex: 1, gap: spacing.xs },
 });

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { colors, radii, spacing } from '../../theme';
+import { colors, MAX_CONTROL_FONT_SCALE, radii, spacing } from '../../theme';
 import HeaderButton from '../HeaderButton';
 import IconButton from '../IconButton';
 import ProgressBar from '../ProgressBar';
@@ -15,10 +15,20 @@ export default function QueueCard({ title, message, fraction, action, closeActio
     <View style={styles.card}>
       <View style={styles.row}>
         <View accessible style={styles.texts}>
-          <Text variant="footnote" weight={600} maxFontSizeMultiplier={1.5} isTabular>
+          <Text
+            variant="footnote"
+            weight={600}
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+            isTabular
+          >
             {title}
           </Text>
-          <Text variant="footnote" color="secondaryText" maxFontSizeMultiplier={1.5} isTabular>
+          <Text
+            variant="footnote"
+            color="secondaryText"
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+            isTabular
+          >
             {message}
           </Text>
         </View>

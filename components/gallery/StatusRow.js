@@ -4,8 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { useEntitlement } from '../../contexts/EntitlementContext';
 import { useLanguage } from '../../contexts/LanguageContext';
 import { usePaywall } from '../../hooks/usePaywall';
+import { useScreenTraits } from '../../hooks/useScreenTraits';
 import { FREE_IMPORT_LIMIT } from '../../models/quota';
-import { sizes, spacing } from '../../theme';
+import { MAX_CONTROL_FONT_SCALE, sizes, spacing } from '../../theme';
 import ConnectionPill from '../ConnectionPill';
 import Pill from '../Pill';
 import Text from '../Text';
@@ -17,9 +18,10 @@ export default function StatusRow() {
   const navigation = useNavigation();
   const { isPro, freeImportsLeft } = useEntitlement();
   const requestPro = usePaywall();
+  const { hasLargeText } = useScreenTraits();
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, hasLargeText && styles.wrappingRow]}>
       <Touchable style={styles.target} onPress={() => navigation.navigate('Connect')}>
         <ConnectionPill />
       </Touchable>
@@ -31,7 +33,7 @@ export default function StatusRow() {
           <Text
             variant="caption"
             color="accent"
-            maxFontSizeMultiplier={1.5}
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
             isTabular
             isCentered
             style={styles.shrinking}
@@ -54,11 +56,7 @@ const styles = StyleSheet.create({
     marginTop: -spacing.xs,
     paddingHorizontal: spacing.screen,
   },
-  target: {
-    minWidth: sizes.touchTarget,
-    maxWidth: '60%',
-    minHeight: sizes.touchTarget,
-    justifyContent: 'center',
-  },
+  wrappingRow: { flexWrap: 'wrap' },
+  target: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, justifyContent: 'center' },
   shrinking: { flexShrink: 1 },
 });

@@ -12,13 +12,13 @@ const BENEFITS = [
   { key: 'animations', icon: 'film-outline' },
 ];
 
-export default function BenefitList() {
+export default function BenefitList({ isCompact }) {
   const { t } = useLanguage();
   return (
     <Card>
       {BENEFITS.map(({ key, icon }) => (
-        <View key={key} accessible style={styles.row}>
-          <Icon name={icon} size={24} color="accent" />
+        <View key={key} accessible style={[styles.row, isCompact && styles.compactRow]}>
+          <Icon name={icon} size={24} color="accent" isInline />
           <View style={styles.texts}>
             <Text weight={600}>{t(`paywall.benefits.${key}.title`)}</Text>
             <Text variant="footnote" color="secondaryText">
@@ -39,5 +39,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  compactRow: { paddingVertical: spacing.sm },
   texts: { flex: 1 },
 });

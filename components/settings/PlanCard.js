@@ -72,8 +72,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.sm,
   },
-  // The action moves below the texts when it needs more than half of the width.
-  texts: { flexGrow: 1, flexBasis: '50%' },
+  // The action moves below the texts when they would otherwise wrap.
+  texts: { flexGrow: 1, flexShrink: 1 },
   badge: { backgroundColor: colors.accentSurface },
   action: { minHeight: sizes.touchTarget, justifyContent: 'center' },
   actionPill: { backgroundColor: colors.accent },

@@ -24,7 +24,7 @@ export default function SettingsRow({
       role={onPress && 'button'}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
-      left={() => icon && <Icon name={icon} color={color ?? 'secondaryText'} />}
+      left={() => icon && <Icon name={icon} color={color ?? 'secondaryText'} isInline />}
       title={() => (
         <View accessible={!onPress} style={styles.texts}>
           <Text color={color}>{title}</Text>

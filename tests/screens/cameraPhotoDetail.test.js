@@ -1,11 +1,13 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 
 import { createTestServices } from '../support/createTestServices';
 import { importRollPhotos } from '../support/library';
 import { connectCamera, pressControl, renderApp } from '../support/renderApp';
 
-async function openDetail({ importedCount = 0, ...cameraSettings } = {}) {
+async function openDetail({ importedCount = 0, model = 'gen1', ...cameraSettings } = {}) {
   const services = await createTestServices();
+  services.camera.controls.configure({ model });
   await importRollPhotos(services, importedCount);
   services.camera.disconnect();
   await renderApp(services);
@@ -22,6 +24,16 @@ test('names the camera model', async () => {
   await openDetail();
 
   expect(screen.getByText('Lytro (first generation)')).toBeOnTheScreen();
+});
+
+test('shows an Illum photo in portrait orientation uncropped', async () => {
+  await openDetail({ model: 'gen2' });
+  const preview = screen.getByTestId('camera-preview');
+  const image = await waitFor(() => preview.findByType(Image));
+
+  fireEvent(image, 'load', { source: { width: 250, height: 360 } });
+
+  expect(preview).toHaveStyle({ aspectRatio: 250 / 360 });
 });
 
 test('a finished import opens the Editor', async () => {
