@@ -1,9 +1,9 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
 import { getPreviews, getScreenRenderers, renderEditor } from './editorScreen';
 import { decodeFakeOutput } from './fakeRenderer';
-import { layOutPicture, PICTURE_SIZE, pressControl } from './renderApp';
+import { layOutPicture, layOutView, pressControl } from './renderApp';
 
 /** Goes from the Editor to Animate, and waits for its first preview frame. */
 export async function openAnimate(services) {
@@ -39,9 +39,7 @@ export async function startHeldRender({ lightField }) {
 export async function renderAndPlay() {
   await pressControl('Render');
   await screen.findByText('Save to library');
-  fireEvent(screen.getByTestId('picture-bounds'), 'layout', {
-    nativeEvent: { layout: PICTURE_SIZE },
-  });
+  await layOutView('picture-bounds');
 }
 
 /** Renders and shares an animation, and returns the `{ edit, options }` that the file holds. */

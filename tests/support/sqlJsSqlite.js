@@ -2,6 +2,17 @@ import initSqlJs from 'sql.js';
 
 let sqlJsPromise;
 
+/** Decodes the column names once, where `getAsObject` would do so for every row. */
+function readRows(statement) {
+  const columnNames = statement.getColumnNames();
+  const rows = [];
+  while (statement.step()) {
+    const values = statement.get();
+    rows.push(Object.fromEntries(columnNames.map((name, index) => [name, values[index]])));
+  }
+  return rows;
+}
+
 /** The methods of an expo-sqlite connection that the app uses. */
 function createConnection(database, isOpen) {
   function assertOpen() {
@@ -12,9 +23,7 @@ function createConnection(database, isOpen) {
     assertOpen();
     const statement = database.prepare(sql, parameters);
     try {
-      const rows = [];
-      while (statement.step()) rows.push(statement.getAsObject());
-      return rows;
+      return readRows(statement);
     } finally {
       statement.free();
     }
