@@ -1,9 +1,9 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 
 import { createSystemSettings } from '../../services/systemSettings';
 import { createUnopenedServices } from '../support/createTestServices';
-import { pressControl, renderApp } from '../support/renderApp';
+import { expectElementCount, pressControl, renderApp } from '../support/renderApp';
 
 const HEADING = 'Join your camera’s Wi-Fi';
 
@@ -20,7 +20,7 @@ test('returns to Gallery with the roll after connecting', async () => {
 
   await pressControl('Connect');
 
-  await waitFor(() => expect(screen.getAllByLabelText(/, Camera$/)).toHaveLength(5));
+  await expectElementCount(() => screen.queryAllByLabelText(/, Camera$/), 5);
   expect(screen.queryByText(HEADING)).toBeNull();
 });
 

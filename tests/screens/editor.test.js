@@ -16,6 +16,7 @@ import { FAKE_DEFAULT_FOCUS, decodeFakeOutput, getFakeFocusAt } from '../support
 import { importRollPhotos } from '../support/library';
 import {
   PICTURE_SIZE,
+  expectElementCount,
   goBack,
   layOutPicture,
   openEditor,
@@ -247,7 +248,7 @@ describe('the info sheet', () => {
 
     await pressControl('Delete');
 
-    await waitFor(() => expect(screen.getAllByText('Camera')).toHaveLength(5));
+    await expectElementCount(() => screen.queryAllByText('Camera'), 5);
   });
 });
 

@@ -3,10 +3,10 @@ import { Image } from 'expo-image';
 
 import { createPickedFile, createTestServices } from '../support/createTestServices';
 import { cachePro, connectAndSync, importRollPhotos } from '../support/library';
-import { connectCamera, pressControl, renderApp } from '../support/renderApp';
+import { connectCamera, expectElementCount, pressControl, renderApp } from '../support/renderApp';
 
 async function expectBadgeCount(badge, count) {
-  await waitFor(() => expect(screen.queryAllByText(badge)).toHaveLength(count));
+  await expectElementCount(() => screen.queryAllByText(badge), count);
 }
 
 async function selectTiles(tileCount) {
