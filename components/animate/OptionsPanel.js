@@ -2,12 +2,12 @@ import { memo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useLanguage } from '../../contexts/LanguageContext';
+import { useScreenTraits } from '../../hooks/useScreenTraits';
 import {
   ANIMATION_CHOICES,
   hasPerspectiveMove,
   PERSPECTIVE_PATHS,
 } from '../../modules/light-field/animation';
-import { useScreenTraits } from '../../hooks/useScreenTraits';
 import { MAX_CONTROL_FONT_SCALE, sizes, spacing } from '../../theme';
 import SegmentedControl from '../SegmentedControl';
 import Text from '../Text';
