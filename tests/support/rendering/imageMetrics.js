@@ -36,9 +36,15 @@ export function measureBrightness(image, patch = WHOLE_IMAGE) {
   return averageOverPatch(image, patch, (column, row) => getLuma(image, column, row));
 }
 
-export function measureDeviation(image, patch = WHOLE_IMAGE) {
-  const mean = measureBrightness(image, patch);
-  const getSquare = (column, row) => (getLuma(image, column, row) - mean) ** 2;
+export function getRedMinusGreen({ width, data }, column, row) {
+  const offset = 4 * (row * width + column);
+  return data[offset] - data[offset + 1];
+}
+
+/** The standard deviation of `getValue(image, column, row)`. */
+export function measureDeviation(image, patch = WHOLE_IMAGE, getValue = getLuma) {
+  const mean = averageOverPatch(image, patch, (column, row) => getValue(image, column, row));
+  const getSquare = (column, row) => (getValue(image, column, row) - mean) ** 2;
   return Math.sqrt(averageOverPatch(image, patch, getSquare));
 }
 
