@@ -46,8 +46,9 @@ let images;
 
 beforeAll(async () => {
   const still = { focus: convertLambdaToFocus(DISC_LAMBDA, 'gen1') };
-  const moved = { ...still, strength: 'boosted', viewpoint: { x: 0.8, y: 0.6 } };
-  const listFrames = (aperture) => [still, moved].map((frame) => ({ ...frame, aperture }));
+  const moved = { ...still, viewpoint: { x: 0.8, y: 0.6 } };
+  const listFrames = (aperture) =>
+    [still, moved].map((frame) => ({ ...frame, aperture, strength: 'boosted' }));
   images = await runScenario('renderImages', {
     containerBytes: generateBrightDisc(),
     frames: { sharp: listFrames(0), blurred: listFrames(1) },
