@@ -111,6 +111,27 @@ test('finds a surface far outside the usual range', async () => {
   expect(Math.abs(getTapLambda(final, frame, [0.5, 0.5]) + 25)).toBeLessThan(1);
 });
 
+test('most of a stem two lenslets wide keeps its depth before a distant background', async () => {
+  const side = SENSOR_SIDES.gen2;
+  const isInDisc = createDiscMask({ x: 0.25 * side, y: 0.5 * side, radius: 0.15 * side });
+  const mask = (x, y) => isInDisc(x, y) || (x > 0.7 * side - 15 && x < 0.7 * side + 15);
+  const planes = [
+    { lambda: DISC_LAMBDA, pattern: createFlatPattern([0.4, 0.3, 0.1]), mask },
+    { lambda: 28, pattern: createTexturePattern({ color: [0.1, 0.22, 0.08], featurePixels: 70 }) },
+  ];
+
+  const { final } = await estimateScene({
+    model: 'gen2',
+    width: side,
+    height: side,
+    infinityLambda: 34,
+    planes,
+  });
+
+  const lambdas = listLambdas(final, createRectangleFilter([0.694, 0.1], [0.706, 0.9]));
+  expect(getFractionNear(lambdas, DISC_LAMBDA, 1.5)).toBeGreaterThan(0.8);
+});
+
 test.each([
   ['grey', [0.3, 0.3, 0.3]],
   ['black', [0, 0, 0]],
