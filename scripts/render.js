@@ -8,9 +8,17 @@ import { openChromiumHost } from './headless/chromiumHost';
 import { findMetadataPath } from './renderCommand/findMetadataPath';
 import { parseCommandLine } from './renderCommand/parseCommandLine';
 
-function assertPathsUsable({ inputPath, outputPath }) {
-  assertWithinLimit('fileBytes', statSync(inputPath).size);
+function assertInputUsable(filePath, limitName) {
+  const stats = statSync(filePath);
+  if (!stats.isFile()) throw new Error(`${filePath} is not a file`);
+  assertWithinLimit(limitName, stats.size);
+}
+
+function assertOutputUsable(outputPath) {
   accessSync(path.dirname(outputPath), constants.W_OK);
+  if (statSync(outputPath, { throwIfNoEntry: false })?.isDirectory()) {
+    throw new Error(`OUTPUT ${outputPath} is a directory`);
+  }
 }
 
 function writeFileAtomically(outputPath, bytes) {
@@ -26,8 +34,10 @@ function writeFileAtomically(outputPath, bytes) {
 async function runCommand() {
   // npm runs scripts in the package's directory, and passes the caller's as INIT_CWD.
   const request = parseCommandLine(process.argv.slice(2), process.env.INIT_CWD ?? process.cwd());
-  assertPathsUsable(request);
+  assertInputUsable(request.inputPath, 'fileBytes');
   const metadataPath = findMetadataPath(request.inputPath);
+  if (metadataPath) assertInputUsable(metadataPath, 'metadataBytes');
+  assertOutputUsable(request.outputPath);
   const host = await openChromiumHost();
   const { bytes, summary } = await host
     .run(require.resolve('./renderCommand/scenarios'), 'renderFile', { ...request, metadataPath })

@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { ANIMATION_CHOICES } from '../../modules/light-field/animation';
+import { ANIMATION_CHOICES, DEFAULT_MOTION, hasMotion } from '../../modules/light-field/animation';
 
 const FORMATS_BY_EXTENSION = { '.jpg': 'photo', '.jpeg': 'photo', '.gif': 'gif', '.mp4': 'video' };
 
@@ -54,6 +54,9 @@ function parseChoice(flag, text) {
 function assertCompatible({ format, taps, edit, options }) {
   if (format === 'photo' && Object.keys(options).length > 0) {
     throw new Error('Animation options need an OUTPUT that ends in .gif or .mp4');
+  }
+  if (!hasMotion({ ...DEFAULT_MOTION, ...options })) {
+    throw new Error('--path none with --focus-mode fixed has no motion');
   }
   if (taps.length > 0 && 'focus' in edit) throw new Error('--tap and --focus exclude each other');
   const isRack = options.focusMode === 'rack';

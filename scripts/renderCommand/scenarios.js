@@ -36,7 +36,6 @@ async function renderAnimationFile(renderer, edit, { format, options }) {
     edit,
     options: { ...createDefaultAnimationOptions(renderer.info.model), ...options, format },
     output: { appendBytes: async (bytes) => chunks.push(bytes.slice()) },
-    onProgress() {},
   });
   return { ...size, bytes: await concatenateChunks(chunks) };
 }

@@ -46,6 +46,7 @@ test.each([
   ['in.lfr out.jpg --tap 0.5,', '--tap takes numbers'],
   ['in.lfr out.jpg --tap 0.5,0.5 --focus 0.5', 'exclude each other'],
   ['in.lfr out.jpg --path circle', 'Animation options need'],
+  ['in.lfr out.gif --path none', 'has no motion'],
   ['in.lfr out.gif --duration 3', '--duration takes one of 2, 4, 6'],
   ['in.lfr out.gif --focus-mode rack --tap 0,0', 'rack takes two --tap'],
 ])('refuses %s', (text, expectedMessage) => {
