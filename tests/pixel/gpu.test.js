@@ -47,7 +47,12 @@ test.each([
     { uniforms: { fill: RED }, format: 'r32f' },
     'Unknown texture format',
   ],
-  ['a read of rg8', 'fillTexel', { uniforms: { fill: RED }, format: 'rg8' }, 'Only 2D rgba8'],
+  [
+    'a read of rgb10a2',
+    'fillTexel',
+    { uniforms: { fill: RED }, format: 'rgb10a2' },
+    'Only 2D rgba8',
+  ],
   ['a feedback loop', 'sampleOwnTarget', {}, 'samples its own target'],
   ['a texture wider than 4096', 'createTexture', { width: 4097, height: 1 }, 'received 4097'],
   [
