@@ -1,4 +1,5 @@
 import { useLanguage } from '../contexts/LanguageContext';
+import { isolateLeftToRight } from '../utils/isolateLeftToRight';
 import Card from './Card';
 import DetailRow from './DetailRow';
 
@@ -7,7 +8,7 @@ const LONGEST_FRACTIONAL_SHUTTER_SECONDS = 0.3;
 
 function formatShutter(format, seconds) {
   return seconds < LONGEST_FRACTIONAL_SHUTTER_SECONDS
-    ? `1/${Math.round(1 / seconds)}`
+    ? isolateLeftToRight(`1/${Math.round(1 / seconds)}`)
     : format.number(seconds, { maximumFractionDigits: 1 });
 }
 
