@@ -7,7 +7,6 @@ import { createSqlite } from '../../services/sqlite';
 import { encodeJpegInBrowser } from '../browserJpegEncoder';
 import { createFakes } from '../createFakes';
 import { describeFakeControls } from '../fakeControls';
-import { createWebCodecsVideoEncoder } from '../webCodecsVideoEncoder';
 import { showControlPanel } from './controlPanel';
 import { createElement } from './createElement';
 import { createDevice, describeDeviceControls } from './device';
@@ -24,6 +23,12 @@ export function setUpServices() {
   window.refocal = { services, device };
   window.dispatchEvent(new Event('refocalready'));
   return services;
+}
+
+/** Loads the encoder on demand, because its MP4 library would be a fifth of the bundle. */
+async function createVideoEncoder(output, settings) {
+  const { createWebCodecsVideoEncoder } = await import('../webCodecsVideoEncoder');
+  return createWebCodecsVideoEncoder(output, settings);
 }
 
 function createBrowserServices(device) {
@@ -63,7 +68,7 @@ function createBrowserServices(device) {
       computeSha1: crypto.computeSha1,
       headlessContexts: { create: GLView.createContextAsync, destroy: GLView.destroyContextAsync },
       encodeJpeg: encodeJpegInBrowser,
-      createVideoEncoder: createWebCodecsVideoEncoder,
+      createVideoEncoder,
     }),
   };
 }

@@ -23,6 +23,13 @@ function isResponding(url) {
   );
 }
 
+/** Makes Metro build the bundle of the page at `serverUrl`, ahead of the first page load. */
+export async function requestBundle(serverUrl) {
+  const html = await (await fetch(serverUrl)).text();
+  const [, bundlePath] = html.match(/<script src="([^"]+)"/);
+  await (await fetch(new URL(bundlePath, serverUrl))).arrayBuffer();
+}
+
 /** Starts the development server on a free loopback port, unless APP_URL names a running one. */
 export async function startDevServer() {
   if (process.env.APP_URL) return { url: process.env.APP_URL, stop: async () => {} };

@@ -20,6 +20,7 @@ const DEVICES = {
  * resolves to a driver (see appDriver.js). Its options:
  *
  * - `device`: a key of DEVICES. `language`: a file of locales/. `pixelRatio`.
+ * - `isMotionReduced`: the system's Reduce Motion setting.
  * - `loadRoll`: replaces the server's roll, for instance with small photos.
  * - `prepare({ services, device })`: runs in the page before the app's first render.
  */
@@ -34,6 +35,7 @@ export async function startBrowserSession() {
     device = 'phone',
     language = 'en',
     pixelRatio = 1,
+    isMotionReduced = false,
     loadRoll,
     prepare,
   } = {}) {
@@ -42,12 +44,15 @@ export async function startBrowserSession() {
       viewport,
       locale: language,
       deviceScaleFactor: pixelRatio,
+      reducedMotion: isMotionReduced ? 'reduce' : 'no-preference',
     });
     page.setDefaultTimeout(ACTION_TIMEOUT_MS);
     const devTools = await page.context().newCDPSession(page);
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
     // Without this, saving a source file would reload the page in the middle of a run.
     await page.routeWebSocket(/\/(hot|message)$/, () => {});
+    // React's development build would record a DevTools stack trace for every element.
+    await page.addInitScript('delete console.createTask');
     if (loadRoll) await serveRoll(page, loadRoll);
     await runBeforeFirstRender(page, removeCameraDelays);
     if (prepare) await runBeforeFirstRender(page, prepare);

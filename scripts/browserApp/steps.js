@@ -8,6 +8,14 @@ export function getTile(app, photoName) {
   return getTiles(app).and(app.page.getByLabel(photoName));
 }
 
+/** Polls, because a tile replaces its image when the photo has been rendered again. */
+export function waitForThumbnail(app, photoName) {
+  return app.page.waitForFunction(
+    (selector) => document.querySelector(selector)?.naturalWidth > 0,
+    `[data-testid=photo-tile][aria-label*="${photoName}"] img`,
+  );
+}
+
 export function waitForFreeImports(app, left) {
   return app.waitForText('gallery.freeImportsLeft', { left, limit: 3 });
 }

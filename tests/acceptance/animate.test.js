@@ -1,15 +1,20 @@
-import { connectCamera, importPhoto } from '../../scripts/browserApp/steps';
 import { areFramesIdentical, decodeGif } from '../support/decodeGif';
 import { setUpApp } from './setUpApp';
 
-const openApp = setUpApp();
+// A software rasteriser on a busy machine can exceed the timeout of an ordinary step.
+const RENDER_TIMEOUT_MS = 240_000;
+
+const { openImportedPhoto } = setUpApp();
 
 async function openAnimate() {
-  const app = await openApp();
-  await connectCamera(app);
-  await importPhoto(app, 'IMG_0001');
+  const app = await openImportedPhoto();
   await app.pressButton('editor.animate');
   return app;
+}
+
+async function renderAnimation(app) {
+  await app.pressButton('animate.render');
+  await app.getControl('button', 'animate.saveToLibrary').waitFor({ timeout: RENDER_TIMEOUT_MS });
 }
 
 test('check 10: gen1 defaults to Boosted, and Fixed + Circle + 4 s + GIF loops with matching ends', async () => {
@@ -21,8 +26,7 @@ test('check 10: gen1 defaults to Boosted, and Fixed + Circle + 4 s + GIF loops w
   await app.pressText('animate.tabs.output');
   await app.selectOption('animate.seconds', { seconds: 4 });
   await app.selectOption('animate.format.gif');
-  await app.pressButton('animate.render');
-  await app.waitForText('animate.saveToLibrary');
+  await renderAnimation(app);
   const gif = decodeGif(await app.captureSavedFile(() => app.pressButton('animate.saveToLibrary')));
 
   expect([gif.loopsForever, gif.durationMs]).toEqual([true, 4000]);
@@ -35,7 +39,9 @@ test('a 2 s gen1 video plays in a loop at 1080 x 1080', async () => {
   await app.pressText('animate.tabs.output');
   await app.selectOption('animate.seconds', { seconds: 2 });
 
-  await app.pressButton('animate.render');
+  await renderAnimation(app);
+  // Reduce Motion would start the video paused.
+  await app.page.emulateMedia({ reducedMotion: 'no-preference' });
 
   await app.page.waitForFunction(() => document.querySelector('video')?.currentTime > 0);
   const playback = await app.page

@@ -1,15 +1,17 @@
+import { getPhotoName } from '../../dev/roll/photoName';
 import {
   connectCamera,
   getTile,
   getTiles,
   goBack,
   waitForFreeImports,
+  waitForThumbnail,
 } from '../../scripts/browserApp/steps';
 import { setUpApp } from './setUpApp';
 
 const SHUTTER_TIMEOUT_MS = 10_000;
 
-const openApp = setUpApp();
+const { openApp, openConnectedApp } = setUpApp();
 
 test('check 1: a fresh install shows the empty message and 3 free imports', async () => {
   const app = await openApp();
@@ -27,17 +29,14 @@ test('check 2: Connect shows 5 Camera tiles with thumbnails', async () => {
 
   await connectCamera(app);
 
-  const thumbnails = getTiles(app).locator('img');
-  await thumbnails.nth(4).waitFor();
-  await thumbnails.evaluateAll((images) => Promise.all(images.map((image) => image.decode())));
+  for (let index = 0; index < 5; index += 1) await waitForThumbnail(app, getPhotoName(index));
   expect(await getTiles(app).allInnerTexts()).toEqual(
     Array(5).fill(expect.stringMatching(/Camera$/)),
   );
 });
 
 test('check 12: Shutter adds a Camera tile within 10 s', async () => {
-  const app = await openApp();
-  await connectCamera(app);
+  const app = await openConnectedApp();
   await app.pressButton('gallery.shutter');
   await app.waitForText('shutter.ready');
 

@@ -2,15 +2,13 @@ import jpeg from 'jpeg-js';
 import { PNG } from 'pngjs';
 
 import {
-  connectCamera,
   getPicture,
   getSlider,
-  getTile,
   goBack,
-  importPhoto,
   openEditor,
   setSlider,
   tapPoint,
+  waitForThumbnail,
 } from '../../scripts/browserApp/steps';
 import {
   measureDeviation,
@@ -26,16 +24,7 @@ const SETTLE_INTERVAL_MS = 1200;
 const MAX_GREY_CHROMA = 2;
 
 // Large enough for a difference in sharpness to be measurable on the screen.
-const openApp = setUpApp({ sensorScale: 2 });
-
-async function openImportedPhoto(model = 'gen1') {
-  const app = await openApp();
-  await app.configureCamera({ model });
-  await connectCamera(app);
-  await importPhoto(app, 'IMG_0001');
-  await app.pressButton('editor.hint.dismiss');
-  return app;
-}
+const { openImportedPhoto } = setUpApp({ sensorScale: 2 });
 
 /** Returns the pixels of the preview once two consecutive screenshots agree. */
 async function capturePreview(app, previousScreenshot) {
@@ -64,10 +53,7 @@ test('check 7: an imported photo shows and can be edited after a restart without
   await app.configureDevice({ isOnWifi: false });
   await app.controlStore('setReachable', false);
   await app.waitForText('connection.disconnected');
-  await getTile(app, 'IMG_0001')
-    .locator('img')
-    .first()
-    .evaluate((image) => image.decode());
+  await waitForThumbnail(app, 'IMG_0001');
 
   await openEditor(app, 'IMG_0001');
   await app.selectOption('editor.adjustTab');
@@ -79,7 +65,7 @@ test('check 7: an imported photo shows and can be edited after a restart without
 });
 
 test('check 8: a tap on the foreground makes it sharp and moves the focus slider', async () => {
-  const app = await openImportedPhoto();
+  const app = await openImportedPhoto({ isMotionReduced: false });
   const farFocus = await tapToFocus(app, background.point);
 
   const nearFocus = await tapToFocus(app, subject.point);
@@ -91,7 +77,11 @@ test('check 8: a tap on the foreground makes it sharp and moves the focus slider
 test('check 8: a reopened photo keeps its focus', async () => {
   const app = await openImportedPhoto();
   const defaultPercent = await getFocusPercent(app);
-  const { focusPercent } = await tapToFocus(app, background.point);
+  await tapPoint(getPicture(app), background.point);
+  await getSlider(app, 'focus')
+    .and(app.page.locator(`:not([aria-valuenow="${defaultPercent}"])`))
+    .waitFor();
+  const focusPercent = await getFocusPercent(app);
   expect(focusPercent).not.toBe(defaultPercent);
 
   await goBack(app);
@@ -101,7 +91,7 @@ test('check 8: a reopened photo keeps its focus', async () => {
 });
 
 test('check 9: saturation -1 exports a greyscale JPEG', async () => {
-  const app = await openImportedPhoto('gen2');
+  const app = await openImportedPhoto({ model: 'gen2' });
   await app.selectOption('editor.adjustTab');
   await setSlider(app, 'saturation', 0);
 

@@ -3,7 +3,6 @@ import {
   enqueuePhotos,
   getTile,
   goBack,
-  importPhoto,
   openEditor,
   pickFile,
   startImport,
@@ -14,13 +13,7 @@ import {
 import { TEMPORARY_DIRECTORY } from '../../models/paths';
 import { setUpApp } from './setUpApp';
 
-const openApp = setUpApp();
-
-async function openConnectedApp(options) {
-  const app = await openApp(options);
-  await connectCamera(app);
-  return app;
-}
+const { openConnectedApp, openImportedPhoto } = setUpApp();
 
 function getCounterText(app) {
   return app.page.getByText('free imports left').filter({ visible: true }).innerText();
@@ -79,8 +72,7 @@ test('check 5: a link dropped at 50 % fails the import, without a temporary file
 });
 
 test('check 6: an imported photo that is deleted on the camera gets its badge and still opens', async () => {
-  const app = await openConnectedApp();
-  await importPhoto(app, 'IMG_0001');
+  const app = await openImportedPhoto();
   await goBack(app);
   await app.controlCamera('dropConnection');
   await app.deleteOnCamera('IMG_0001');
@@ -93,8 +85,7 @@ test('check 6: an imported photo that is deleted on the camera gets its badge an
 });
 
 test('a shared original is recognised when it is imported from Files', async () => {
-  const app = await openConnectedApp();
-  await importPhoto(app, 'IMG_0001');
+  const app = await openImportedPhoto();
   await app.pressButton('photoInfo.title');
   const original = await app.captureSavedFile(() => app.pressButton('photoInfo.shareOriginal'));
   await app.page.reload();

@@ -1,9 +1,8 @@
-import { connectCamera, importPhoto } from '../../scripts/browserApp/steps';
 import { setUpApp } from './setUpApp';
 
 const ARABIC_LETTER = /\p{Script=Arabic}/u;
 
-const openApp = setUpApp();
+const { openApp, openImportedPhoto } = setUpApp();
 
 test('check 11: choosing Arabic translates the app and lays it out from right to left', async () => {
   const app = await openApp();
@@ -19,10 +18,7 @@ test('check 11: choosing Arabic translates the app and lays it out from right to
 });
 
 test('in Arabic the thumb of a slider at its maximum is on the left', async () => {
-  const app = await openApp({ language: 'ar' });
-  await connectCamera(app);
-
-  await importPhoto(app, 'IMG_0001');
+  const app = await openImportedPhoto({ language: 'ar' });
 
   // The thumb lies between the two halves of the track.
   const thumb = app.page.getByTestId('aperture-slider').locator('> div').nth(1);

@@ -1,10 +1,12 @@
 import { startBrowserSession } from '../../scripts/browserApp';
+import { connectCamera, importPhoto } from '../../scripts/browserApp/steps';
 import { loadSmallRoll } from '../support/smallRoll';
 
 /**
- * Returns `openApp(options)`, which starts a fresh install of the dev entry point with small photos
+ * Returns functions that each start a fresh install of the dev entry point, with small photos
  * on the fake camera. Every test also fails if the app logs an error or a warning, or requests
- * anything from a host other than its own server.
+ * anything from a host other than its own server. Reduce Motion is on by default, because a looping
+ * preview keeps a software rasteriser busy.
  */
 export function setUpApp({ sensorScale = 1 } = {}) {
   const loadRoll = (model, options) => loadSmallRoll(model, { ...options, scale: sensorScale });
@@ -21,10 +23,26 @@ export function setUpApp({ sensorScale = 1 } = {}) {
     expectNoProblems(app, new URL(session.url).host);
   });
 
-  return async function openApp(options) {
-    app = await session.openApp({ loadRoll, ...options });
+  async function openApp(options) {
+    app = await session.openApp({ loadRoll, isMotionReduced: true, ...options });
     return app;
-  };
+  }
+
+  async function openConnectedApp({ model = 'gen1', ...options } = {}) {
+    await openApp(options);
+    await app.configureCamera({ model });
+    await connectCamera(app);
+    return app;
+  }
+
+  async function openImportedPhoto(options) {
+    await openConnectedApp(options);
+    await importPhoto(app, 'IMG_0001');
+    await app.pressButton('editor.hint.dismiss');
+    return app;
+  }
+
+  return { openApp, openConnectedApp, openImportedPhoto };
 }
 
 function expectNoProblems({ problems, requestedHosts }, serverHost) {
