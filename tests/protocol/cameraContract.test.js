@@ -3,7 +3,7 @@ import { PNG } from 'pngjs';
 
 import { createFakeCamera } from '../../dev/fakeCamera';
 import { computeSha1 } from '../../dev/scenes/container';
-import { createByteSource, verifyOriginal } from '../../modules/light-field/formats';
+import { verifyBytes } from '../support/lytroFiles';
 import { downloadBytes, setUpSimulatedCameras, waitForEvent } from '../support/simulatedCamera';
 import { createSmallPhoto, loadSmallRoll } from '../support/smallRoll';
 
@@ -22,7 +22,7 @@ const CLIENTS = {
 };
 
 function verifyDownload({ bytes, metadataBytes }) {
-  return verifyOriginal(createByteSource(bytes), { metadataBytes, computeSha1 });
+  return verifyBytes(bytes, metadataBytes);
 }
 
 describe.each([

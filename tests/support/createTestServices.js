@@ -88,11 +88,11 @@ export async function createUnopenedServices(overrides = {}) {
 }
 
 /** Opens the library again on the same files and database. The old `database` stops working. */
-export async function relaunch({ database, ...services }) {
+export async function relaunchApp({ database, ...services }) {
   return { ...services, database: await openLibrary(services) };
 }
 
 /** The services with an open `database`, as workflows take them. */
 export async function createTestServices(overrides) {
-  return relaunch(await createUnopenedServices(overrides));
+  return relaunchApp(await createUnopenedServices(overrides));
 }

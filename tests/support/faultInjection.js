@@ -1,5 +1,5 @@
 import { AppError } from '../../utils/AppError';
-import { relaunch } from './createTestServices';
+import { relaunchApp } from './createTestServices';
 
 export const FAULTS = ['crash', 'fullDisk'];
 
@@ -93,10 +93,10 @@ export async function injectFaultAtEveryStep(fault, { setUp, run }) {
   for (let stepIndex = 0; ; stepIndex += 1) {
     const context = await setUp();
     const injector = createFaultInjector(context.services);
-    const services = await relaunch({ ...context.services, ...injector.services });
+    const services = await relaunchApp({ ...context.services, ...injector.services });
     injector.arm(fault, stepIndex);
     const [{ reason: error = null }] = await Promise.allSettled([run({ ...context, services })]);
-    outcomes.push({ ...context, services: await relaunch(context.services), error });
+    outcomes.push({ ...context, services: await relaunchApp(context.services), error });
     if (!injector.hasFired()) return outcomes;
   }
 }

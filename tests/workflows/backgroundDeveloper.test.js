@@ -6,7 +6,7 @@ import { deletePhotos } from '../../workflows/deletePhotos';
 import { requestScan } from '../../workflows/library/scanSchedule';
 import { saveEdit } from '../../workflows/saveEdit';
 import { shareOriginal } from '../../workflows/shareOriginal';
-import { createTestServices, relaunch } from '../support/createTestServices';
+import { createTestServices, relaunchApp } from '../support/createTestServices';
 import { decodeFakeOutput, FAKE_DEFAULT_FOCUS } from '../support/fakeRenderer';
 import { flushPromises } from '../support/flushPromises';
 import { importRollPhotos, SAMPLE_EDIT } from '../support/library';
@@ -47,7 +47,7 @@ test('develops each import once, with a background renderer that it disposes', a
   await startDeveloper();
   await importRollPhotos(services, 2);
   await flushPromises();
-  services = await relaunch(services);
+  services = await relaunchApp(services);
   await startDeveloper();
 
   const expectedRenderer = { isBackground: true, isDisposed: true };
@@ -125,7 +125,7 @@ test.each(['derived', 'thumbnails'])(
     await services.files.remove(directory);
     await requestScan(services);
 
-    services = await relaunch(services);
+    services = await relaunchApp(services);
     await startDeveloper();
 
     expect(await services.files.list(directory)).toHaveLength(1);
@@ -137,7 +137,7 @@ test('the tile and the original open after the document directory is renamed', a
   const tile = await readTile();
 
   services.files.disk.containerUri = 'file:///after-update';
-  services = await relaunch(services);
+  services = await relaunchApp(services);
   await shareOriginal(services, await getPhoto(services.database, photo.id));
 
   expect(await readTile()).toEqual(tile);

@@ -10,7 +10,7 @@ import { requestScan } from '../../workflows/library/scanSchedule';
 import { loadEdit } from '../../workflows/loadEdit';
 import { saveEdit } from '../../workflows/saveEdit';
 import { shareOriginal } from '../../workflows/shareOriginal';
-import { createPickedFile, createTestServices, relaunch } from '../support/createTestServices';
+import { createPickedFile, createTestServices, relaunchApp } from '../support/createTestServices';
 import { createFaultInjector, FAULTS, injectFaultAtEveryStep } from '../support/faultInjection';
 import {
   connectAndSync,
@@ -35,7 +35,7 @@ async function downloadInTwoChunks(id, onProgress, signal, sink) {
 }
 
 /** A library with two edited free photos, of which one is on the roll, and one camera-only photo. */
-async function setUp() {
+async function setUpLibrary() {
   const camera = { ...createCameraWithPhotos(rollFiles), download: downloadInTwoChunks };
   const services = await createTestServices({ camera });
   const [cameraPhoto, rollPhoto] = await connectAndSync(services);
@@ -92,7 +92,7 @@ const OPERATIONS = [
 
 describe.each(OPERATIONS)('%s', (name, run, expectedLibrary) => {
   test('happens completely or not at all when the app crashes at any step', async () => {
-    const outcomes = await injectFaultAtEveryStep('crash', { setUp, run });
+    const outcomes = await injectFaultAtEveryStep('crash', { setUp: setUpLibrary, run });
 
     expect(outcomes.some(({ error }) => error)).toBe(true);
     for (const outcome of outcomes) {
@@ -102,7 +102,7 @@ describe.each(OPERATIONS)('%s', (name, run, expectedLibrary) => {
   });
 
   test('completes, or reports notEnoughStorage and changes nothing, when the disk fills at any step', async () => {
-    const outcomes = await injectFaultAtEveryStep('fullDisk', { setUp, run });
+    const outcomes = await injectFaultAtEveryStep('fullDisk', { setUp: setUpLibrary, run });
 
     const results = outcomes.map(({ error }) => (error ? error.code : 'completed'));
     expect(new Set(results)).toEqual(new Set(['notEnoughStorage', 'completed']));
@@ -116,10 +116,10 @@ test.each(FAULTS)(
   'indexing after the loss of the database survives %s at any step',
   async (fault) => {
     const outcomes = await injectFaultAtEveryStep(fault, {
-      setUp,
+      setUp: setUpLibrary,
       run({ services }) {
         services.sqlite.file.writeBytes(new Uint8Array(4096).fill(7));
-        return relaunch(services);
+        return relaunchApp(services);
       },
     });
 
@@ -130,7 +130,7 @@ test.each(FAULTS)(
 );
 
 test('a deletion whose commit fails restores the originals without a relaunch', async () => {
-  const { services, photos } = await setUp();
+  const { services, photos } = await setUpLibrary();
   await services.database.transact((transaction) =>
     transaction.execute(
       "CREATE TRIGGER fail BEFORE DELETE ON photos BEGIN SELECT RAISE(ABORT, 'injected'); END",
@@ -143,14 +143,14 @@ test('a deletion whose commit fails restores the originals without a relaunch', 
 });
 
 test('the library opens on a full disk, although its repair fails', async () => {
-  const { services, photos } = await setUp();
+  const { services, photos } = await setUpLibrary();
   await runDevelopment({ services });
   await services.files.remove('thumbnails');
   await requestScan(services);
   const injector = createFaultInjector(services);
   injector.arm('fullDisk', 0);
 
-  const relaunched = await relaunch({ ...services, ...injector.services });
+  const relaunched = await relaunchApp({ ...services, ...injector.services });
 
   expect(await listPhotos(relaunched.database)).toHaveLength(photos.length + 1);
 });

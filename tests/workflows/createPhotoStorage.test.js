@@ -1,6 +1,6 @@
 import { getOriginalPath } from '../../models/paths';
 import { createPhotoStorage } from '../../workflows/createPhotoStorage';
-import { createTestServices, relaunch } from '../support/createTestServices';
+import { createTestServices, relaunchApp } from '../support/createTestServices';
 import { createTinyPhoto, importBytes } from '../support/library';
 
 const MEBIBYTE = 1024 * 1024;
@@ -35,7 +35,7 @@ describe.each([
     const { photo } = await importBytes(services, createTinyPhoto().containerBytes);
     await (await createPhotoStorage(services, photo))[writeMethod]('name', BYTES);
 
-    const storage = await createPhotoStorage(await relaunch(services), photo);
+    const storage = await createPhotoStorage(await relaunchApp(services), photo);
 
     expect(await storage[readMethod]('name')).toEqual(BYTES);
   });

@@ -7,7 +7,7 @@ import { developPhoto } from '../../workflows/developPhoto';
 import { getStorageUsage } from '../../workflows/getStorageUsage';
 import { loadEdit } from '../../workflows/loadEdit';
 import { saveEdit } from '../../workflows/saveEdit';
-import { createTestServices, relaunch } from '../support/createTestServices';
+import { createTestServices, relaunchApp } from '../support/createTestServices';
 import {
   cachePro,
   connectAndSync,
@@ -37,7 +37,9 @@ describe('saveEdit', () => {
       [0.1, 0.2, 1 / 3].map((focus) => saveEdit(services, rollPhoto.id, { ...SAMPLE_EDIT, focus })),
     );
 
-    expect(await loadEdit(await relaunch(services), rollPhoto.id)).toMatchObject({ focus: 1 / 3 });
+    expect(await loadEdit(await relaunchApp(services), rollPhoto.id)).toMatchObject({
+      focus: 1 / 3,
+    });
   });
 
   test('limits each value to its range', async () => {
@@ -139,7 +141,7 @@ describe('deletePhotos', () => {
     removeSpy.mockRestore();
     const [photo] = await importRollPhotos(services, 1);
 
-    expect(await expectConsistentLibrary(await relaunch(services))).toContainEqual(photo);
+    expect(await expectConsistentLibrary(await relaunchApp(services))).toContainEqual(photo);
   });
 });
 

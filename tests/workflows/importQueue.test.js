@@ -2,6 +2,7 @@ import { deletePhotos } from '../../workflows/deletePhotos';
 import { createImportQueue } from '../../workflows/importQueue';
 import { createPhotoStore } from '../../workflows/photoStore';
 import { createTestServices } from '../support/createTestServices';
+import { expectQueue } from '../support/expectQueue';
 import { flushPromises } from '../support/flushPromises';
 import { cachePro, connectAndSync, importRollPhotos } from '../support/library';
 
@@ -29,18 +30,12 @@ function enqueuePhotos(photoCount) {
   return flushPromises();
 }
 
-async function expectQueue(expectedStatus, expectedJobStatuses) {
-  await flushPromises();
-  const { status, jobs } = queue.getState();
-  expect([status, jobs.map((job) => job.status)]).toEqual([expectedStatus, expectedJobStatuses]);
-}
-
 test('imports one photo at a time', async () => {
   configureCamera({ holdAtFraction: 0.5 });
 
   await enqueuePhotos(2);
 
-  await expectQueue('running', ['downloading', 'queued']);
+  await expectQueue(queue, 'running', ['downloading', 'queued']);
 });
 
 test('takes a job through download, retry and verification', async () => {
@@ -98,7 +93,7 @@ test('retryFailedJobs imports the failed photos again', async () => {
 
   queue.actions.retryFailedJobs();
 
-  await expectQueue('finished', ['imported', 'imported']);
+  await expectQueue(queue, 'finished', ['imported', 'imported']);
 });
 
 test('retrying one failed photo keeps the other failures', async () => {
@@ -108,7 +103,7 @@ test('retrying one failed photo keeps the other failures', async () => {
 
   await enqueuePhotos(1);
 
-  await expectQueue('finished', ['imported', 'failed', 'failed']);
+  await expectQueue(queue, 'finished', ['imported', 'failed', 'failed']);
 });
 
 test('new jobs replace the successful ones of a finished queue', async () => {
@@ -116,7 +111,7 @@ test('new jobs replace the successful ones of a finished queue', async () => {
 
   queue.actions.enqueuePhotos([roll[2]]);
 
-  await expectQueue('finished', ['imported']);
+  await expectQueue(queue, 'finished', ['imported']);
 });
 
 test('forgets the job of an imported photo that is deleted', async () => {
@@ -124,7 +119,7 @@ test('forgets the job of an imported photo that is deleted', async () => {
 
   await deletePhotos(services, [roll[0]]);
 
-  await expectQueue('idle', []);
+  await expectQueue(queue, 'idle', []);
 });
 
 test('dismissJobs empties a finished queue', async () => {
@@ -132,7 +127,7 @@ test('dismissJobs empties a finished queue', async () => {
 
   queue.actions.dismissJobs(queue.getState().jobs);
 
-  await expectQueue('idle', []);
+  await expectQueue(queue, 'idle', []);
 });
 
 describe('with a download in progress', () => {
@@ -144,13 +139,13 @@ describe('with a download in progress', () => {
   test('removeJob starts the next job', async () => {
     queue.actions.removeJob(roll[0].id);
 
-    await expectQueue('running', ['downloading']);
+    await expectQueue(queue, 'running', ['downloading']);
   });
 
   test('cancelUnfinishedJobs leaves no job and no file', async () => {
     queue.actions.cancelUnfinishedJobs();
 
-    await expectQueue('idle', []);
+    await expectQueue(queue, 'idle', []);
     expect(services.files.listAllPaths()).toEqual([]);
   });
 
@@ -159,24 +154,24 @@ describe('with a download in progress', () => {
     queue.actions.enqueuePhotos([roll[0]]);
     configureCamera({ holdAtFraction: null });
 
-    await expectQueue('finished', ['imported']);
+    await expectQueue(queue, 'finished', ['imported']);
   });
 
   test('disconnecting pauses the queue instead of causing a reconnection', async () => {
     services.camera.disconnect();
 
-    await expectQueue('paused', ['queued', 'queued']);
+    await expectQueue(queue, 'paused', ['queued', 'queued']);
   });
 
   test('a suspension pauses the queue until the app is active', async () => {
     services.appState.setActive(false);
     services.camera.controls.dropConnection();
-    await expectQueue('paused', ['retrying', 'queued']);
+    await expectQueue(queue, 'paused', ['retrying', 'queued']);
 
     configureCamera({ holdAtFraction: null });
     services.appState.setActive(true);
 
-    await expectQueue('finished', ['imported', 'imported']);
+    await expectQueue(queue, 'finished', ['imported', 'imported']);
   });
 });
 
@@ -186,7 +181,7 @@ test('does not request a photo from another camera', async () => {
 
   await enqueuePhotos(1);
 
-  await expectQueue('paused', ['queued']);
+  await expectQueue(queue, 'paused', ['queued']);
 });
 
 describe('at the quota', () => {
@@ -195,7 +190,7 @@ describe('at the quota', () => {
   test('stops and keeps the remaining jobs', async () => {
     await enqueuePhotos(5);
 
-    await expectQueue('blocked', BLOCKED_STATUSES);
+    await expectQueue(queue, 'blocked', BLOCKED_STATUSES);
   });
 
   test('stops again when a blocked photo is enqueued again', async () => {
@@ -203,7 +198,7 @@ describe('at the quota', () => {
 
     queue.actions.enqueuePhotos([roll[3]]);
 
-    await expectQueue('blocked', BLOCKED_STATUSES);
+    await expectQueue(queue, 'blocked', BLOCKED_STATUSES);
   });
 
   test('resumes by itself with Pro', async () => {
@@ -211,7 +206,7 @@ describe('at the quota', () => {
 
     await cachePro(services);
 
-    await expectQueue('finished', Array(5).fill('imported'));
+    await expectQueue(queue, 'finished', Array(5).fill('imported'));
   });
 
   test('imports a deleted free photo that is enqueued together with a blocked one', async () => {
@@ -220,7 +215,7 @@ describe('at the quota', () => {
 
     queue.actions.enqueuePhotos([roll[4], roll[0], roll[3]]);
 
-    await expectQueue('blocked', ['queued', 'imported', 'queued']);
+    await expectQueue(queue, 'blocked', ['queued', 'imported', 'queued']);
   });
 
   test('imports a deleted free photo that is enqueued behind blocked jobs', async () => {
@@ -230,7 +225,7 @@ describe('at the quota', () => {
 
     await enqueuePhotos(1);
 
-    await expectQueue('blocked', ['queued', 'imported']);
+    await expectQueue(queue, 'blocked', ['queued', 'imported']);
   });
 });
 

@@ -1,5 +1,6 @@
 import { createImportQueue } from '../../workflows/importQueue';
 import { createTestServices } from '../support/createTestServices';
+import { expectQueue } from '../support/expectQueue';
 import { flushPromises } from '../support/flushPromises';
 import { connectAndSync } from '../support/library';
 
@@ -22,30 +23,24 @@ beforeEach(async () => {
 
 const continueDownload = (settings) => controls.configure({ holdAtFraction: null, ...settings });
 
-async function describeQueue() {
-  await flushPromises();
-  const { status, jobs } = queue.getState();
-  return `${status}: ${jobs.map((job) => job.status).join(', ')}`;
-}
-
 describe('after a job fails with a lost link', () => {
   test('the queue reconnects and imports the remaining photos', async () => {
     continueDownload({ dropAtFraction: 0.5, dropCount: 2 });
 
-    expect(await describeQueue()).toBe('finished: failed, imported');
+    await expectQueue(queue, 'finished', ['failed', 'imported']);
   });
 
   test("the queue pauses after the job's retry and one reconnection of its own", async () => {
     continueDownload({ dropAtFraction: 0.5, connectErrorCode: 'cameraTimeout' });
 
-    expect(await describeQueue()).toBe('paused: failed, queued');
+    await expectQueue(queue, 'paused', ['failed', 'queued']);
     expect(connectSpy).toHaveBeenCalledTimes(2);
   });
 
   test('the queue does not reconnect after its last job', async () => {
     continueDownload({ dropAtFraction: 0.5 });
 
-    expect(await describeQueue()).toBe('finished: failed, failed');
+    await expectQueue(queue, 'finished', ['failed', 'failed']);
     expect(services.camera.getIdentity()).toBeNull();
   });
 });
@@ -59,7 +54,7 @@ test('reconnects when the link closes during a suspension between two jobs', asy
 
   services.appState.setActive(true);
 
-  expect(await describeQueue()).toBe('finished: imported, imported');
+  await expectQueue(queue, 'finished', ['imported', 'imported']);
 });
 
 test.each([
@@ -72,20 +67,20 @@ test.each([
   continueDownload(settings);
 
   services.appState.setActive(true);
-  expect(await describeQueue()).toBe('paused: queued, queued');
+  await expectQueue(queue, 'paused', ['queued', 'queued']);
   expect(connectSpy).toHaveBeenCalledTimes(1);
 
   controls.configure({ connectErrorCode: null, serial: null });
   await services.camera.connect();
-  expect(await describeQueue()).toBe('finished: imported, imported');
+  await expectQueue(queue, 'finished', ['imported', 'imported']);
 });
 
 test('an unreadable picture list pauses the queue until a sync succeeds', async () => {
   jest.spyOn(services.camera, 'download').mockRejectedValueOnce({ code: 'ambiguousRoll' });
   continueDownload();
-  expect(await describeQueue()).toBe('paused: imported, queued');
+  await expectQueue(queue, 'paused', ['imported', 'queued']);
 
   await connectAndSync(services);
 
-  expect(await describeQueue()).toBe('finished: imported, imported');
+  await expectQueue(queue, 'finished', ['imported', 'imported']);
 });

@@ -8,7 +8,7 @@ import { importPhoto } from '../../workflows/importPhoto';
 import { loadEdit } from '../../workflows/loadEdit';
 import { saveEdit } from '../../workflows/saveEdit';
 import { purchasePro, verifyEntitlement } from '../../workflows/subscription';
-import { createTestServices, relaunch } from '../support/createTestServices';
+import { createTestServices, relaunchApp } from '../support/createTestServices';
 import {
   connectAndSync,
   createCameraWithPhotos,
@@ -39,7 +39,7 @@ const DOWNLOAD_FAULTS = {
 };
 
 /** The services with a camera that holds the pictures which the model has on its card. */
-function withCamera({ model, services }, serial, settings) {
+function attachCamera({ model, services }, serial, settings) {
   const pictures = [...model.onCard].filter((picture) => picture.serial === serial);
   return { ...services, camera: createCameraWithPhotos(pictures, { serial, ...settings }) };
 }
@@ -48,18 +48,18 @@ function findPhoto({ database }, { serial, pictureId }) {
   return findPhotoByIdentity(database, { cameraSerial: serial, cameraFileId: pictureId });
 }
 
-function getOutcome(importing) {
+function getImportOutcome(importing) {
   return importing.then(
     ({ isDuplicate }) => (isDuplicate ? 'duplicate' : 'imported'),
     (error) => error.code ?? error,
   );
 }
 
-async function importFromCamera(world, picture, { faultName }) {
-  const photo = await findPhoto(world.services, picture);
+async function importFromCamera(context, picture, { faultName }) {
+  const photo = await findPhoto(context.services, picture);
   if (!photo) return;
   const { settings, errorCode } = DOWNLOAD_FAULTS[faultName];
-  const services = withCamera(world, picture.serial, settings);
+  const services = attachCamera(context, picture.serial, settings);
   await services.camera.connect();
   const controller = new AbortController();
   function onProgress({ receivedBytes }) {
@@ -68,22 +68,24 @@ async function importFromCamera(world, picture, { faultName }) {
 
   const importing = importPhoto(services, photo, { signal: controller.signal, onProgress });
 
-  const expectedCode = world.model.onCard.has(picture) ? errorCode : 'photoNotOnCamera';
-  expect(await getOutcome(importing)).toBe(world.model.importPicture(picture, expectedCode));
+  const expectedCode = context.model.onCard.has(picture) ? errorCode : 'photoNotOnCamera';
+  expect(await getImportOutcome(importing)).toBe(
+    context.model.importPicture(picture, expectedCode),
+  );
 }
 
 async function importFromFiles({ model, services }, picture) {
   const importing = importBytes(services, picture.containerBytes);
-  expect(await getOutcome(importing)).toBe(model.importPicture(picture));
+  expect(await getImportOutcome(importing)).toBe(model.importPicture(picture));
 }
 
 /** Each action changes the app and the model in the same way. */
 const ACTIONS = {
   importFromCamera,
   importFromFiles,
-  async syncRoll(world, { serial }) {
-    await connectAndSync(withCamera(world, serial));
-    world.model.syncRoll(serial);
+  async syncRoll(context, { serial }) {
+    await connectAndSync(attachCamera(context, serial));
+    context.model.syncRoll(serial);
   },
   async syncAndImport(...args) {
     await ACTIONS.syncRoll(...args);
@@ -107,8 +109,8 @@ const ACTIONS = {
     await (model.isPro ? verifyEntitlement(services) : purchasePro(services));
     model.isPro = !model.isPro;
   },
-  async relaunchApp(world) {
-    world.services = await relaunch(world.services);
+  async relaunchApp(context) {
+    context.services = await relaunchApp(context.services);
   },
 };
 
@@ -143,13 +145,16 @@ test(
       fc.uniqueArray(pictureIndexArbitrary, { maxLength: 3 }),
       fc.array(stepArbitrary, { minLength: 1, maxLength: 24, size: 'max' }),
       async (earlierImportIndices, steps) => {
-        const world = { model: createLibraryModel(PICTURES), services: await createTestServices() };
-        for (const index of earlierImportIndices) await importFromFiles(world, PICTURES[index]);
+        const context = {
+          model: createLibraryModel(PICTURES),
+          services: await createTestServices(),
+        };
+        for (const index of earlierImportIndices) await importFromFiles(context, PICTURES[index]);
         for (const step of steps) {
-          await ACTIONS[step.actionName](world, PICTURES[step.pictureIndex], step);
+          await ACTIONS[step.actionName](context, PICTURES[step.pictureIndex], step);
         }
-        expect(await describeLibrary(world.services)).toEqual(world.model.describeLibrary());
-        world.services.sqlite.freeMemory();
+        expect(await describeLibrary(context.services)).toEqual(context.model.describeLibrary());
+        context.services.sqlite.freeMemory();
       },
     );
 

@@ -13,7 +13,7 @@ import { saveEdit } from '../../workflows/saveEdit';
 import {
   createTestServices,
   createUnopenedServices,
-  relaunch,
+  relaunchApp,
 } from '../support/createTestServices';
 import {
   cachePro,
@@ -42,7 +42,7 @@ describe('a library with three free photos and one Pro photo', () => {
 
   function relaunchWithoutDatabase() {
     services.sqlite.file.writeBytes(new Uint8Array());
-    return relaunch(services);
+    return relaunchApp(services);
   }
 
   test.each([
@@ -54,7 +54,7 @@ describe('a library with three free photos and one Pro photo', () => {
     const { file } = services.sqlite;
     file.writeBytes(damageFile(file.readBytes()));
 
-    const restoredPhotos = await expectConsistentLibrary(await relaunch(services));
+    const restoredPhotos = await expectConsistentLibrary(await relaunchApp(services));
 
     expect(restoredPhotos).toEqual(
       photos.map((photo) => ({
@@ -72,9 +72,9 @@ describe('a library with three free photos and one Pro photo', () => {
       await saveEdit(services, photos[0].id, SAMPLE_EDIT);
       jest.spyOn(services.sqlite, 'openDatabase').mockRejectedValueOnce(new Error(message));
 
-      await expect(relaunch(services)).rejects.toMatchObject({ code: 'databaseUnavailable' });
+      await expect(relaunchApp(services)).rejects.toMatchObject({ code: 'databaseUnavailable' });
 
-      expect(await loadEdit(await relaunch(services), photos[0].id)).toMatchObject(SAMPLE_EDIT);
+      expect(await loadEdit(await relaunchApp(services), photos[0].id)).toMatchObject(SAMPLE_EDIT);
     },
   );
 
@@ -138,7 +138,7 @@ describe('a library with three free photos and one Pro photo', () => {
     await services.files.remove(photos[0].lfPath);
     await Promise.allSettled([createPhotoStorage(services, photos[0])]);
 
-    const { database } = await relaunch(services);
+    const { database } = await relaunchApp(services);
 
     expect(await getPhoto(database, photos[0].id)).toMatchObject({ state: 'onCamera' });
   });
@@ -146,7 +146,7 @@ describe('a library with three free photos and one Pro photo', () => {
   test('lists no directory that grows with the library at an ordinary launch', async () => {
     const listSpy = jest.spyOn(services.files, 'list');
 
-    await relaunch(services);
+    await relaunchApp(services);
 
     const expectedDirectories = new Set(['outputs', 'pending-deletion', 'scan-markers']);
     expect(new Set(listSpy.mock.calls.flat())).toEqual(expectedDirectories);
@@ -166,7 +166,7 @@ describe('a library with three free photos and one Pro photo', () => {
     }
     jest.useFakeTimers({ now: Date.now() + 30 * DAY_MS });
 
-    await relaunch(services);
+    await relaunchApp(services);
 
     expect(services.files.listAllPaths()).toEqual(expectedPaths);
   });
@@ -180,7 +180,7 @@ describe('a library with three free photos and one Pro photo', () => {
     const expectedPaths = files.listAllPaths();
     const expectedBytes = sqlite.file.readBytes();
 
-    await expect(relaunch(services)).rejects.toMatchObject({ code: 'databaseTooNew' });
+    await expect(relaunchApp(services)).rejects.toMatchObject({ code: 'databaseTooNew' });
 
     expect(Buffer.compare(sqlite.file.readBytes(), expectedBytes)).toBe(0);
     expect(files.listAllPaths()).toEqual(expectedPaths);
@@ -198,7 +198,7 @@ describe('the database of version 1', () => {
     services.sqlite.file.writeBytes(new Uint8Array(fixture));
     await services.files.writeBytes(`originals/${PHOTO_ID}.lfp`, Uint8Array.of(1));
     await services.files.writeBytes(OUTPUT_PATH, Uint8Array.of(1));
-    services = await relaunch(services);
+    services = await relaunchApp(services);
   });
 
   test('migrates to the schema of a new database', async () => {
@@ -243,7 +243,7 @@ describe('the database of version 1', () => {
     const [job] = await listAnimationJobs(services.database);
     await saveAnimationJob(services.database, { ...job, status: 'rendering' });
 
-    const { database, files } = await relaunch(services);
+    const { database, files } = await relaunchApp(services);
 
     expect(await listAnimationJobs(database)).toMatchObject([{ status: 'failed' }]);
     expect(files.listAllPaths('outputs/')).toEqual([]);

@@ -2,7 +2,7 @@ import { getPhoto } from '../../database/photos';
 import { assertExportAllowed } from '../../workflows/assertExportAllowed';
 import { deletePhotos } from '../../workflows/deletePhotos';
 import { importPhoto } from '../../workflows/importPhoto';
-import { createTestServices, relaunch } from '../support/createTestServices';
+import { createTestServices, relaunchApp } from '../support/createTestServices';
 import {
   cachePro,
   connectAndSync,
@@ -85,10 +85,10 @@ describe('with no free import left', () => {
   test('the counter survives the deletion of all photos and a relaunch', async () => {
     await deletePhotos(services, freePhotos);
 
-    expect(await getFreeImportsUsed(await relaunch(services))).toBe(3);
+    expect(await getFreeImportsUsed(await relaunchApp(services))).toBe(3);
   });
 
-  test('a deleted free photo imports again by Wi-Fi, and exports', async () => {
+  test('a deleted free photo can be exported after it is imported again by Wi-Fi', async () => {
     await deletePhotos(services, freePhotos);
 
     const { photo } = await importPhoto(services, roll[0]);

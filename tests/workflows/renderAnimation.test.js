@@ -15,13 +15,13 @@ import { cachePro, getFreeImportsUsed, importRollPhotos } from '../support/libra
 const EDIT = { ...createDefaultEdit(0.4), saturation: -1 };
 const OPTIONS = { ...createDefaultAnimationOptions('gen1'), orientation: 'vertical', cropPan: 0.2 };
 
-async function setUp() {
+async function setUpPhoto() {
   const services = await createTestServices();
   const [photo] = await importRollPhotos(services, 1);
   return { services, photo };
 }
 
-async function render({ services, photo }, overrides) {
+async function runRenderJob({ services, photo }, overrides) {
   const storage = await createPhotoStorage(services, photo);
   const renderer = await services.lightField.openRenderer({ storage });
   const request = { photo, renderer, edit: EDIT, options: OPTIONS, ...overrides };
@@ -33,7 +33,7 @@ async function startHeldRender(context, overrides) {
   const resume = context.services.lightField.controls.holdStep('renderAnimation');
   let rendering;
   await new Promise((onProgress) => {
-    rendering = render(context, { ...overrides, onProgress });
+    rendering = runRenderJob(context, { ...overrides, onProgress });
   });
   return { rendering, resume };
 }
@@ -47,12 +47,12 @@ const listJobs = ({ services }) => listAnimationJobs(services.database);
 
 let context;
 beforeEach(async () => {
-  context = await setUp();
+  context = await setUpPhoto();
 });
 
 describe('a finished render', () => {
   test('holds the edit and the options', async () => {
-    const { path } = await render(context);
+    const { path } = await runRenderJob(context);
 
     const bytes = await context.services.files.readBytes(path);
     expect(decodeFakeOutput(bytes)).toEqual({ edit: EDIT, options: OPTIONS });
@@ -62,13 +62,13 @@ describe('a finished render', () => {
     ['video', /\.mp4$/, 'video/mp4'],
     ['gif', /\.gif$/, 'image/gif'],
   ])('has the file type of a %s', async (format, pathPattern, mimeType) => {
-    const output = await render(context, { options: { ...OPTIONS, format } });
+    const output = await runRenderJob(context, { options: { ...OPTIONS, format } });
 
     expect(output).toMatchObject({ path: expect.stringMatching(pathPattern), mimeType });
   });
 
   test("is recorded with its options, the crop's pan included", async () => {
-    const { path } = await render(context);
+    const { path } = await runRenderJob(context);
 
     expect(await listJobs(context)).toMatchObject([
       { ...OPTIONS, status: 'done', outputPath: path },
@@ -78,7 +78,7 @@ describe('a finished render', () => {
   test('is deleted once enough newer ones exist', async () => {
     const paths = [];
     for (let index = 0; index < RETAINED_JOB_COUNT + 2; index++) {
-      paths.push((await render(context)).path);
+      paths.push((await runRenderJob(context)).path);
     }
 
     expect((await listAnimationFiles(context)).sort()).toEqual(paths.slice(2).sort());
@@ -89,7 +89,7 @@ describe('before rendering', () => {
   test('refuses a photo that is not a free import without Pro', async () => {
     const photo = { ...context.photo, isFreeImport: false };
 
-    await expect(render(context, { photo })).rejects.toMatchObject({ code: 'proRequired' });
+    await expect(runRenderJob(context, { photo })).rejects.toMatchObject({ code: 'proRequired' });
 
     expect(await listJobs(context)).toEqual([]);
   });
@@ -97,7 +97,9 @@ describe('before rendering', () => {
   test('accepts any photo with Pro', async () => {
     await cachePro(context.services);
 
-    const output = await render(context, { photo: { ...context.photo, isFreeImport: false } });
+    const output = await runRenderJob(context, {
+      photo: { ...context.photo, isFreeImport: false },
+    });
 
     expect(output.sizeBytes).toBeGreaterThan(0);
   });
@@ -105,7 +107,7 @@ describe('before rendering', () => {
   test('refuses when the phone is nearly full', async () => {
     context.services.files.getFreeBytes = async () => 1e6;
 
-    await expect(render(context)).rejects.toMatchObject({ code: 'notEnoughStorage' });
+    await expect(runRenderJob(context)).rejects.toMatchObject({ code: 'notEnoughStorage' });
   });
 });
 
@@ -158,11 +160,12 @@ describe.each(FAULTS)('after a %s at any step of a render, and a relaunch', (fau
   beforeAll(async () => {
     // With a full history, the render also deletes the oldest job.
     async function setUpWithHistory() {
-      const { services, photo } = await setUp();
-      for (let index = 0; index < RETAINED_JOB_COUNT; index++) await render({ services, photo });
+      const { services, photo } = await setUpPhoto();
+      for (let index = 0; index < RETAINED_JOB_COUNT; index++)
+        await runRenderJob({ services, photo });
       return { services, photo, originalBytes: await services.files.readBytes(photo.lfPath) };
     }
-    outcomes = await injectFaultAtEveryStep(fault, { setUp: setUpWithHistory, run: render });
+    outcomes = await injectFaultAtEveryStep(fault, { setUp: setUpWithHistory, run: runRenderJob });
   });
 
   test('the faults have interrupted several renders', () => {

@@ -17,7 +17,7 @@ import { expectConsistentLibrary } from '../support/libraryInvariants';
 const { containerBytes } = createTinyPhoto({ serial: 'A999999999' });
 
 /** An edited photo whose original is truncated, imported with a subscription that has lapsed. */
-async function setUp() {
+async function setUpTruncatedOriginal() {
   const services = await createTestServices();
   await cachePro(services);
   const { photo } = await importBytes(services, containerBytes);
@@ -28,7 +28,7 @@ async function setUp() {
 }
 
 test('another copy replaces a damaged original, also without free imports', async () => {
-  const { services, photo } = await setUp();
+  const { services, photo } = await setUpTruncatedOriginal();
   await importRollPhotos(services, 3);
 
   const result = await importBytes(services, containerBytes);
@@ -41,7 +41,7 @@ test('another copy replaces a damaged original, also without free imports', asyn
 });
 
 test('a repaired photo gets its tile without a relaunch', async () => {
-  const { services } = await setUp();
+  const { services } = await setUpTruncatedOriginal();
   createBackgroundDeveloper(services, jest.fn()).startDeveloping();
   await flushPromises();
 
@@ -54,7 +54,10 @@ test('a repaired photo gets its tile without a relaunch', async () => {
 test.each(FAULTS)('a repair keeps the edit after %s at any step', async (fault) => {
   const run = ({ services }) => importBytes(services, containerBytes);
 
-  for (const { services, photo } of await injectFaultAtEveryStep(fault, { setUp, run })) {
+  for (const { services, photo } of await injectFaultAtEveryStep(fault, {
+    setUp: setUpTruncatedOriginal,
+    run,
+  })) {
     expect(await loadEdit(services, photo.id)).toMatchObject(SAMPLE_EDIT);
     expect(services.files.listAllPaths('originals/')).toEqual([photo.lfPath]);
   }

@@ -15,7 +15,7 @@ import {
   restorePro,
   verifyEntitlement,
 } from '../../workflows/subscription';
-import { createTestServices, relaunch } from '../support/createTestServices';
+import { createTestServices, relaunchApp } from '../support/createTestServices';
 import { flushPromises } from '../support/flushPromises';
 import { connectAndSync, getFreeImportsUsed, importRollPhotos } from '../support/library';
 import {
@@ -50,7 +50,7 @@ describe('purchasePro', () => {
   test('grants Pro that survives a relaunch', async () => {
     await purchasePro(services);
 
-    services = await relaunch(services);
+    services = await relaunchApp(services);
 
     expect(await hasPro()).toBe(true);
   });

@@ -3,7 +3,7 @@ import { importPhoto } from '../../workflows/importPhoto';
 import {
   createTestServices,
   createUnopenedServices,
-  relaunch,
+  relaunchApp,
 } from '../support/createTestServices';
 import {
   connectAndSync,
@@ -118,7 +118,7 @@ test.each(['incompleteRoll', 'ambiguousRoll'])('changes no record on %s', async 
 test('stores a roll of 4,000 with one statement', async () => {
   services = await createUnopenedServices();
   const openSpy = jest.spyOn(services.sqlite, 'openDatabase');
-  services = await relaunch(services);
+  services = await relaunchApp(services);
   const runSpy = jest.spyOn(await openSpy.mock.results[0].value, 'runAsync');
   const entries = Array.from({ length: 4000 }, (_, index) => ({ id: `${index}`, name: 'IMG' }));
 
