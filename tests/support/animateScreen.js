@@ -57,5 +57,8 @@ export function mockBackButton() {
     listeners.add(listener);
     return { remove: () => listeners.delete(listener) };
   });
-  return () => act(() => [...listeners].reverse().some((listener) => listener()));
+  // The result of act() is not returned, because awaiting a synchronous act() makes React warn.
+  return function pressBackButton() {
+    act(() => [...listeners].reverse().some((listener) => listener()));
+  };
 }
