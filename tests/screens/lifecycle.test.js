@@ -6,7 +6,7 @@ import { createAppState } from '../../services/appState';
 import { createTestServices } from '../support/createTestServices';
 import { importBytes } from '../support/library';
 import MockGLView from '../support/MockGLView';
-import { goBack, openEditor, PICTURE_SIZE, renderApp } from '../support/renderApp';
+import { goBack, layOutPicture, openEditor, renderApp } from '../support/renderApp';
 import { createFakePhoneGl } from '../support/rendering/fakePhoneGl';
 import { createSmallPhoto } from '../support/smallRoll';
 
@@ -68,9 +68,7 @@ async function waitForFirstFrame({ screenViewports }) {
 
 async function visitAnimate(glStates) {
   fireEvent.press(screen.getByLabelText('Animate'));
-  for (const testId of ['picture-bounds', 'photo-surface']) {
-    fireEvent(screen.getByTestId(testId), 'layout', { nativeEvent: { layout: PICTURE_SIZE } });
-  }
+  await layOutPicture();
   await waitForFirstFrame(glStates.at(-1));
   goBack();
   await waitForFirstFrame(glStates.at(-1));
