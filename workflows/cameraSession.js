@@ -7,7 +7,7 @@ import { syncRoll } from './syncRoll';
 
 const BATTERY_REFRESH_INTERVAL_MS = 60_000;
 
-/** The spec's CameraSession, plus `batteryLevel` and `isSyncing`. `lastError` is an error code. */
+/** The CameraSession before any connection. `lastError` is an error code. */
 export const INITIAL_SESSION = {
   state: 'disconnected',
   serial: null,
