@@ -2,12 +2,14 @@ import { listStaleTiles } from '../database/photos';
 import { hasFields } from '../models/photo';
 import { combineSubscriptions } from '../utils/combineSubscriptions';
 import { developPhoto } from './developPhoto';
+import { hasCrashedRepeatedly, runWithCrashGuard } from './library/crashGuard';
 import { createSerialRunner } from './serialRunner';
 
 /**
  * Develops new imports and re-renders the tiles of edited photos, one at a time. A photo that fails
  * is reported to `onFailure(photoId)` and skipped until it is edited or imported again,
- * or until the next launch.
+ * or until the next launch. After repeated crashes nothing is developed until a screen has
+ * refined a photo.
  */
 export function createBackgroundDeveloper(services, onFailure) {
   const { database } = services;
@@ -15,6 +17,7 @@ export function createBackgroundDeveloper(services, onFailure) {
   let controller = null;
 
   async function findNextTile() {
+    if (await hasCrashedRepeatedly(database)) return undefined;
     // After a failed query, the next change to a photo or an edit tries again.
     const tiles = await listStaleTiles(database).catch(() => []);
     return tiles.find((tile) => !hasFields(failedTiles.get(tile.photoId) ?? {}, tile));
@@ -23,8 +26,9 @@ export function createBackgroundDeveloper(services, onFailure) {
   const requestDevelopment = createSerialRunner(async () => {
     const tile = controller && (await findNextTile());
     if (!tile || !controller) return;
+    const { signal } = controller;
     try {
-      await developPhoto(services, tile, controller.signal);
+      await runWithCrashGuard(database, () => developPhoto(services, tile, signal));
     } catch (error) {
       if (error.code !== 'cancelled') {
         failedTiles.set(tile.photoId, tile);

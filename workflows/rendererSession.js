@@ -1,5 +1,6 @@
 import { createStore } from '../utils/createStore';
 import { createPhotoStorage } from './createPhotoStorage';
+import { resetCrashGuard } from './library/crashGuard';
 
 const CLOSED_STATE = { renderer: null, error: null, isRefined: false };
 
@@ -29,6 +30,7 @@ export function createRendererSession(services, photo) {
       setState({ renderer });
       await renderer.refine();
       if (!signal.aborted) setState({ isRefined: true });
+      await resetCrashGuard(services.database);
     } catch (error) {
       handleError(error);
     }

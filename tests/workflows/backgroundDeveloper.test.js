@@ -4,6 +4,7 @@ import { createBackgroundDeveloper } from '../../workflows/backgroundDeveloper';
 import { createPhotoStorage } from '../../workflows/createPhotoStorage';
 import { deletePhotos } from '../../workflows/deletePhotos';
 import { requestScan } from '../../workflows/library/scanSchedule';
+import { createRendererSession } from '../../workflows/rendererSession';
 import { saveEdit } from '../../workflows/saveEdit';
 import { shareOriginal } from '../../workflows/shareOriginal';
 import { createTestServices, relaunchApp } from '../support/createTestServices';
@@ -83,6 +84,45 @@ test('reports a damaged photo once and develops the others', async () => {
 
   expect(onFailure.mock.calls).toEqual([[photo.id]]);
   expect(await readTile(otherPhoto)).not.toBeNull();
+});
+
+describe('after the process ended during development', () => {
+  async function crashAndRelaunch(crashCount) {
+    const lightField = { ...services.lightField, openRenderer: () => new Promise(() => {}) };
+    for (let index = 0; index < crashCount; index++) {
+      createBackgroundDeveloper({ ...services, lightField }, onFailure).startDeveloping();
+      await flushPromises();
+      services = await relaunchApp(services);
+    }
+  }
+
+  test('twice, tries again', async () => {
+    await crashAndRelaunch(2);
+
+    await startDeveloper();
+
+    expect(await readTile()).not.toBeNull();
+  });
+
+  test('three times, does not use the GPU at launch', async () => {
+    await crashAndRelaunch(3);
+
+    await startDeveloper();
+
+    expect(controls.renderers).toEqual([]);
+  });
+
+  test('three times, resumes once a screen has refined a photo', async () => {
+    await crashAndRelaunch(3);
+    const session = createRendererSession(services, photo);
+    session.setContext({});
+    await flushPromises();
+    session.setContext(null);
+
+    await startDeveloper();
+
+    expect(await readTile()).not.toBeNull();
+  });
 });
 
 test('releases the GPU when it is stopped', async () => {
