@@ -7,10 +7,10 @@ const MS_PER_SECOND = 1000;
 /** Calls `onTick(elapsedSeconds)` on every animation frame until the returned function is called. */
 function startTicker(onTick) {
   let previousTimeMs;
-  let requestId = requestAnimationFrame(function tick(timeMs) {
+  let requestId = requestAnimationFrame(function handleAnimationFrame(timeMs) {
     onTick((timeMs - (previousTimeMs ?? timeMs)) / MS_PER_SECOND);
     previousTimeMs = timeMs;
-    requestId = requestAnimationFrame(tick);
+    requestId = requestAnimationFrame(handleAnimationFrame);
   });
   return () => cancelAnimationFrame(requestId);
 }

@@ -13,7 +13,7 @@ const MAX_VALUE = 0x7fff;
 const EDGE_MARGIN_PIXELS = 4;
 
 /** A 1-2-1 filter. Applied along both axes, it stands in for the area of a lenslet. */
-function blur(values, stride) {
+function blurValues(values, stride) {
   const blurred = values.slice();
   for (let index = stride; index < values.length - stride; index += 1) {
     blurred[index] = (values[index - stride] + 2 * values[index] + values[index + stride] + 2) >> 2;
@@ -49,7 +49,7 @@ export function renderLayeredImage(scene) {
   for (const layer of renderLayers(scene, LAYER_SIZE)) {
     const colors = convertToFixedPoint(layer.colors);
     const lambdas = convertToFixedPoint(layer.lambdas);
-    image.set(blur(blur(colors, 4), 4 * WIDTH), offset);
+    image.set(blurValues(blurValues(colors, 4), 4 * WIDTH), offset);
     image.set(dilateNearDepths(dilateNearDepths(lambdas, 1), WIDTH), offset + LAMBDA_OFFSET);
     offset += LAYER_LENGTH;
   }

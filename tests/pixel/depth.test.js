@@ -114,9 +114,9 @@ test('finds a surface far outside the usual range', async () => {
 test('most of a stem two lenslets wide keeps its depth before a distant background', async () => {
   const side = SENSOR_SIDES.gen2;
   const isInDisc = createDiscMask({ x: 0.25 * side, y: 0.5 * side, radius: 0.15 * side });
-  const mask = (x, y) => isInDisc(x, y) || (x > 0.7 * side - 15 && x < 0.7 * side + 15);
+  const isInForeground = (x, y) => isInDisc(x, y) || (x > 0.7 * side - 15 && x < 0.7 * side + 15);
   const planes = [
-    { lambda: DISC_LAMBDA, pattern: createFlatPattern([0.4, 0.3, 0.1]), mask },
+    { lambda: DISC_LAMBDA, pattern: createFlatPattern([0.4, 0.3, 0.1]), mask: isInForeground },
     { lambda: 28, pattern: createTexturePattern({ color: [0.1, 0.22, 0.08], featurePixels: 70 }) },
   ];
 

@@ -173,12 +173,12 @@ describe('Delete all local photos', () => {
 });
 
 describe('language', () => {
-  const translate = (code, key) => createTranslator(findLanguage(code))(key);
+  const translateKey = (code, key) => createTranslator(findLanguage(code))(key);
 
   async function openLanguageList(currentCode = 'en') {
     await renderApp(services);
-    await pressControl(translate(currentCode, 'titles.settings'));
-    await pressControl(translate(currentCode, 'titles.language'));
+    await pressControl(translateKey(currentCode, 'titles.settings'));
+    await pressControl(translateKey(currentCode, 'titles.language'));
   }
 
   /** Selects a language, and returns the layout direction that its row inherits. */
@@ -201,7 +201,7 @@ describe('language', () => {
 
     await selectLanguage('Русский');
 
-    expect(screen.getByText(translate('ru', 'language.system'))).toBeOnTheScreen();
+    expect(screen.getByText(translateKey('ru', 'language.system'))).toBeOnTheScreen();
   });
 
   test('is right-to-left at once in Arabic', async () => {
@@ -231,7 +231,7 @@ describe('language', () => {
     store.grantPro({ expiresAtMs: EXPIRES_AT_MS });
     await renderApp(services);
 
-    await pressControl(translate('pt', 'titles.settings'));
+    await pressControl(translateKey('pt', 'titles.settings'));
 
     expect(await screen.findByText(/3 de janeiro de 2099/)).toBeOnTheScreen();
   });

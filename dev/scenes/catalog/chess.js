@@ -19,9 +19,9 @@ const BASE_PROFILE =
   '0,0 1.9,0 1.9,0 2,0.35 1.75,0.45 1.75,0.45 2,0.8 1.7,1.25 1.2,1.5 1.2,1.5 1.4,1.65 1.1,1.85';
 
 function createVarnishedWood(darkColor, lightColor) {
-  const color = ({ local: [x, y, z], partIndex }) =>
+  const getColor = ({ local: [x, y, z], partIndex }) =>
     mix(darkColor, lightColor, getWoodGrain(2 * y + 31 * partIndex, 2 * z, 2 * x));
-  return { color, roughness: 0.05, reflectance: 0.05 };
+  return { color: getColor, roughness: 0.05, reflectance: 0.05 };
 }
 
 const BOXWOOD = createVarnishedWood([0.55, 0.3, 0.1], [0.85, 0.62, 0.32]);
@@ -159,9 +159,9 @@ function createTower(random) {
 }
 
 function createCity(random) {
-  const color = ({ local: [x, y] }) => getSkyColor(x / SKY_DISTANCE, (y + 20) / SKY_DISTANCE);
+  const getColor = ({ local: [x, y] }) => getSkyColor(x / SKY_DISTANCE, (y + 20) / SKY_DISTANCE);
   return [
-    createPart(createWall(1000, 600, SKY_DISTANCE), { color, isEmissive: true }),
+    createPart(createWall(1000, 600, SKY_DISTANCE), { color: getColor, isEmissive: true }),
     createModels(110, () => createTower(random)),
     createModels(58, (index) => {
       const position = pickPoint(random, [0, -29, 400], [330, 48, 20]);

@@ -88,7 +88,7 @@ function createSpoon() {
 }
 
 function createMacaron(color, position, rotation) {
-  const crumble = ([x, y, z]) => {
+  const displacePoint = ([x, y, z]) => {
     const spread = 1 + 0.12 * smoothstep(0.65, 0.5, y) * (getNoise(x * 5, y * 7, z * 5) - 0.5);
     return [x * spread, y, z * spread];
   };
@@ -96,7 +96,7 @@ function createMacaron(color, position, rotation) {
     scale(color, 1 - 0.55 * smoothstep(0.68, 0.5, y) * getNoise(x * 9, y * 9, z * 9));
   const shape = deformShape(
     createLathe('0,0.2 2.1,0.2 2.2,0.45 2,0.62 2.25,0.7 1.9,1.2 0,1.3', 72),
-    crumble,
+    displacePoint,
   );
   const shell = createPart(shape, { color: getShellColor, roughness: 0.55 });
   const filling = createPart(createLathe('1.7,-0.25 2.1,0 1.7,0.25'), {
@@ -133,11 +133,11 @@ function createTulip(random, index) {
   const [lean, height] = [3 + 5 * random(), 11 + 4 * random()];
   const getCenter = (v) => [lean * v ** 2.5, height * v, 0];
   const green = { color: [0.1, 0.24, 0.04], roughness: 0.45, translucency: 0.6 };
-  const color = ({ u, v }) =>
+  const getColor = ({ u, v }) =>
     mix([0.9, 0.7, 0.45], [0.85, 0.09, 0.16], Math.min(1, 1.3 * v + 0.3 * getNoise(u * 40, 0, 0)));
   const cutPetals = ([x, y, z], u) => [x, y * (0.8 + 0.2 * Math.abs(Math.sin(5 * Math.PI * u))), z];
   const flower = createPart(deformShape(createLathe('0,0 1.5,0.2 1.6,2.2 0.8,3.9'), cutPetals), {
-    color,
+    color: getColor,
     translucency: 0.7,
   });
   const tulip = [
@@ -167,13 +167,13 @@ function createCandle(position) {
     [0.9, 0.26, 0.025],
     [2.4, 1.3, 0.35],
   ];
-  const color = ({ local: [x, y], u }) =>
+  const getColor = ({ local: [x, y], u }) =>
     sampleGradient(
       glow,
       Math.exp(-0.42 * Math.hypot(x, 0.8 * (y - 3))) * (1 + 0.16 * Math.sin(150 * u)),
     );
   const holder = createPart(createLathe('0,0 2.2,0 2.8,2.5 2.5,5.4 2.3,5.4 2.3,1'), {
-    color,
+    color: getColor,
     isEmissive: true,
   });
   return transformModel(holder, { position });
@@ -186,12 +186,12 @@ function createWindow(random) {
     [0.05, 0.12, 0.2],
   ];
 
-  const color = ({ local: [x, y] }) =>
+  const getColor = ({ local: [x, y] }) =>
     sampleGradient(night, 1.5 * getFractalNoise(x * 0.06, y * 0.015, 0) - 0.25);
   const frame = { color: [0.09, 0.04, 0.02], roughness: 0.4 };
   const lights = { sag: 9, count: 17, radius: 0.72 };
   return [
-    createPart(createWall(600, 600, 330), { color, isEmissive: true }),
+    createPart(createWall(600, 600, 330), { color: getColor, isEmissive: true }),
     [-42, 18].map((x) => createBlock([3, 160, 3], [x, 0, 150], frame)),
     createLightString({ ...lights, start: [-85, -5, 130], end: [85, 0, 140] }, random),
     createLightString({ ...lights, start: [-85, -12, 140], end: [85, -19, 130] }, random),

@@ -32,8 +32,8 @@ function standOnGround(model, x, z, transform) {
 }
 
 function createMushroom(capProfile, random) {
-  const roughen = ([x, y, z]) => [x, y + 0.5 * getNoise(x * 0.4, 1, z * 0.4), z];
-  const cap = deformShape(createLathe(capProfile), roughen);
+  const displacePoint = ([x, y, z]) => [x, y + 0.5 * getNoise(x * 0.4, 1, z * 0.4), z];
+  const cap = deformShape(createLathe(capProfile), displacePoint);
   const getCapColor = ({ local: [x, y, z], v }) =>
     sampleGradient(
       [
@@ -130,7 +130,7 @@ function createFern(random) {
 }
 
 function createLitter(random) {
-  const crumple = ([x, y, z]) => [x, y, z - 0.8 * getNoise(1.3 * x, 1.3 * y, 0)];
+  const displacePoint = ([x, y, z]) => [x, y, z - 0.8 * getNoise(1.3 * x, 1.3 * y, 0)];
   const getDeadLeafColor = ({ position: [x, y, z] }) =>
     mix([0.1, 0.03, 0.008], [0.55, 0.24, 0.025], smoothstep(0.3, 0.75, getFractalNoise(x, y, z)));
   return createModels(230, (index) => {
@@ -138,7 +138,7 @@ function createLitter(random) {
     const isGrass = index % 2 === 0;
     const shape = isGrass
       ? createLeaf({ length: 4 + 7 * random(), width: 0.25, bend: 0.4 + random(), fold: 0 })
-      : deformShape(createLeaf({ length: 4.4, width: 2.8, bend: 0.5, taper: 0.7 }), crumple);
+      : deformShape(createLeaf({ length: 4.4, width: 2.8, bend: 0.5, taper: 0.7 }), displacePoint);
     const color = isGrass ? [0.25, 0.36, 0.04] : getDeadLeafColor;
     const rotation = [isGrass ? 0 : 52, 360 * random(), 0];
     return standOnGround(createPart(shape, { color, translucency: 0.8 }), x, z, { rotation });

@@ -5,10 +5,13 @@ export const FULL_TURN = 2 * Math.PI;
 
 /** Chaikin's corner cutting. A repeated point stays a sharp corner. */
 function roundCorners(points) {
-  const blend = (a, b) => a.map((value, axis) => 0.75 * value + 0.25 * b[axis]);
+  const blendPoints = (a, b) => a.map((value, axis) => 0.75 * value + 0.25 * b[axis]);
   const cuts = points
     .slice(1)
-    .flatMap((point, index) => [blend(points[index], point), blend(point, points[index])]);
+    .flatMap((point, index) => [
+      blendPoints(points[index], point),
+      blendPoints(point, points[index]),
+    ]);
   return [points[0], ...cuts, points.at(-1)];
 }
 

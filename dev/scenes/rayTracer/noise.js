@@ -5,11 +5,11 @@ const MASK = LATTICE_SIZE - 1;
 const LATTICE = new Float32Array(LATTICE_SIZE ** 3).map((_, index) => hashIntegers(index, 7, 3));
 
 const interpolate = (a, b, fraction) => a + (b - a) * fraction;
-const ease = (fraction) => fraction * fraction * (3 - 2 * fraction);
+const easeFraction = (fraction) => fraction * fraction * (3 - 2 * fraction);
 
 /** Rises smoothly from 0 at `start` to 1 at `end`, like GLSL's function; `end` may be the lesser. */
 export function smoothstep(start, end, value) {
-  return ease(Math.min(1, Math.max(0, (value - start) / (end - start))));
+  return easeFraction(Math.min(1, Math.max(0, (value - start) / (end - start))));
 }
 
 function sampleRow(cellX, cellY, cellZ, weightX) {
@@ -22,15 +22,15 @@ export function getNoise(x, y, z) {
   const cellX = Math.floor(x) | 0;
   const cellY = Math.floor(y) | 0;
   const cellZ = Math.floor(z) | 0;
-  const weightX = ease(x - cellX);
-  const weightY = ease(y - cellY);
+  const weightX = easeFraction(x - cellX);
+  const weightY = easeFraction(y - cellY);
   const samplePlane = (planeZ) =>
     interpolate(
       sampleRow(cellX, cellY, planeZ, weightX),
       sampleRow(cellX, cellY + 1, planeZ, weightX),
       weightY,
     );
-  return interpolate(samplePlane(cellZ), samplePlane(cellZ + 1), ease(z - cellZ));
+  return interpolate(samplePlane(cellZ), samplePlane(cellZ + 1), easeFraction(z - cellZ));
 }
 
 /** Three octaves of `getNoise`, sheared against each other to hide the lattice. */

@@ -32,10 +32,13 @@ export async function measureResolution(runScenario, { model, lambda, normalDegr
     detailOptionsList: [{}, { isSharpened: false }],
   });
 
-  const measure = (getLevel) => measureEdgeResponse({ ...images[0], getLevel }, raw.sensor, edge);
-  const baseline = measure(createEnlargedCentralView(raw));
+  const measureResponse = (getLevel) =>
+    measureEdgeResponse({ ...images[0], getLevel }, raw.sensor, edge);
+  const baseline = measureResponse(createEnlargedCentralView(raw));
   const [sharpened, unsharpened] = images.map((image) =>
-    measure(({ column, row }) => convertRgbToLrgb({ r: getLuma(image, column, row) / 255 }).r),
+    measureResponse(
+      ({ column, row }) => convertRgbToLrgb({ r: getLuma(image, column, row) / 255 }).r,
+    ),
   );
   return {
     ...sharpened,

@@ -12,13 +12,13 @@ export function createFlatPattern(color) {
 function sampleValueNoise(x, y, seed) {
   const column = floor(x);
   const row = floor(y);
-  const ease = (fraction) => fraction * fraction * (3 - 2 * fraction);
+  const easeFraction = (fraction) => fraction * fraction * (3 - 2 * fraction);
   const sampleRow = (index) => {
     const start = hashIntegers(column, index, seed);
-    return start + (hashIntegers(column + 1, index, seed) - start) * ease(x - column);
+    return start + (hashIntegers(column + 1, index, seed) - start) * easeFraction(x - column);
   };
   const top = sampleRow(row);
-  return top + (sampleRow(row + 1) - top) * ease(y - row);
+  return top + (sampleRow(row + 1) - top) * easeFraction(y - row);
 }
 
 /** Smooth aperiodic texture of mean `color`, with features `featurePixels` apart. */
