@@ -44,14 +44,14 @@ export function interpolateAttributes({ attributes, indices }, { triangle, weigh
   const a = indices[3 * triangle] * ATTRIBUTE_COUNT;
   const b = indices[3 * triangle + 1] * ATTRIBUTE_COUNT;
   const c = indices[3 * triangle + 2] * ATTRIBUTE_COUNT;
-  const readVector = (offset) =>
+  const readAttribute = (offset) =>
     attributes[a + offset] * (1 - weightB - weightC) +
     attributes[b + offset] * weightB +
     attributes[c + offset] * weightC;
   return {
-    normal: normalize([readVector(0), readVector(1), readVector(2)]),
-    local: [readVector(3), readVector(4), readVector(5)],
-    u: readVector(6),
-    v: readVector(7),
+    normal: normalize([readAttribute(0), readAttribute(1), readAttribute(2)]),
+    local: [readAttribute(3), readAttribute(4), readAttribute(5)],
+    u: readAttribute(6),
+    v: readAttribute(7),
   };
 }
