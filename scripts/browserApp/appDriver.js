@@ -3,6 +3,9 @@ import { readFile } from 'node:fs/promises';
 import { createTranslator } from '../../locales/createTranslator';
 import { findLanguage } from '../../locales/languages';
 
+// On SwiftShader, Chromium logs this hint for any synchronous readback; expo-gl offers no other kind.
+const READBACK_HINT = 'GPU stall due to ReadPixels';
+
 /**
  * Wraps a Playwright `page` of the app. Elements are found by translation key, so the same steps
  * run in every language. `problems` collects uncaught errors and console errors and warnings.
@@ -57,6 +60,7 @@ function recordPageEvents(page) {
   const requestedHosts = new Set();
   page.on('pageerror', (error) => problems.push(error.message));
   page.on('console', (message) => {
+    if (message.text().includes(READBACK_HINT)) return;
     if (['error', 'warning'].includes(message.type())) problems.push(message.text());
   });
   page.on('request', (request) => {
