@@ -4,7 +4,6 @@ import { createFakeCamera } from '../../dev/fakeCamera';
 import { createFakeEntitlements } from '../../dev/fakeEntitlements';
 import { computeSha1 } from '../../dev/scenes/container';
 import * as formats from '../../modules/light-field/formats';
-import { assertWithinLimit } from '../../modules/light-field/formats/limits';
 import { openLibrary } from '../../workflows/openLibrary';
 import { createFakeAppState } from './fakeAppState';
 import { createFakeRendererFactory } from './fakeRenderer';
@@ -75,7 +74,6 @@ export async function createUnopenedServices(overrides = {}) {
     files,
     lightField: {
       ...formats,
-      assertWithinLimit,
       verifyOriginal: (source, options) =>
         formats.verifyOriginal(source, { ...options, ...crypto }),
       ...createFakeRendererFactory(),
